@@ -1,0 +1,26 @@
+"""Engine and session factory. Services take a session and never commit."""
+
+from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy.orm import Session, sessionmaker
+
+from finegram.settings import DatabaseSettings
+
+SessionFactory = sessionmaker[Session]
+
+
+def create_database_engine(settings: DatabaseSettings) -> Engine:
+    return create_engine(
+        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        pool_pre_ping=True,
+        pool_size=10,
+        pool_timeout=10,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": 5,
+            "options": f"-c lock_timeout={settings.lock_timeout_ms} -c timezone=UTC",
+        },
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
