@@ -1,0 +1,1 @@
+"""The development server: `python -m dev.server`, run from the repository root."""
