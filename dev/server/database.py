@@ -21,7 +21,10 @@ class DatabaseSetupError(Exception):
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    if not database_url.startswith(("postgresql://", "postgres://")):
+        raise DatabaseSetupError(f"DATABASE_URL must be a URL such as {DEFAULT_DATABASE_URL}")
+    return database_url
 
 
 def get_database_name(database_url: str) -> str:

@@ -98,6 +98,12 @@ class Billing:
         }
         self.plan.add_step(bill.at, role, "post_invoice", payload, expected_outcome)
 
+    def post_paid_invoice(
+        self, bill: Bill, role: Role, customer_id: UUID | None, expected_outcome: Outcome = SUCCESS
+    ) -> None:
+        tenders: list[Tender] = [("card", bill.total)]
+        self.post_invoice(bill, role, customer_id, tenders, expected_outcome=expected_outcome)
+
     def record_payment(
         self, at: ShopTime, bill: Bill, tender: Tender, expected_outcome: Outcome = SUCCESS
     ) -> None:

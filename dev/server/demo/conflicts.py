@@ -14,15 +14,10 @@ def plan_double_sale(billing: Billing, inventory: Inventory, customer_id: UUID) 
     branch_id = billing.plan.main_branch_id
     items = [inventory.allocate_item(branch_id, 1, "Earrings")]
     first_bill = billing.build_bill(ShopTime(1, 15, 10), branch_id, items)
-    billing.post_invoice(first_bill, "owner", None, [("card", first_bill.total)])
+    billing.post_paid_invoice(first_bill, "owner", None)
     second_bill = billing.build_bill(ShopTime(1, 15, 35), branch_id, items)
-    billing.post_invoice(
-        second_bill,
-        "sales",
-        customer_id,
-        [("transfer", second_bill.total)],
-        expected_outcome=Outcome("conflict", "item_unavailable"),
-    )
+    conflict = Outcome("conflict", "item_unavailable")
+    billing.post_paid_invoice(second_bill, "sales", customer_id, conflict)
 
 
 def plan_superseded_rate(billing: Billing, inventory: Inventory, customer_id: UUID) -> None:
@@ -36,13 +31,7 @@ def plan_superseded_rate(billing: Billing, inventory: Inventory, customer_id: UU
     add_rates(billing.plan, ShopTime(days_ago, 20, 5), raised_rates)
     items = [inventory.allocate_item(branch_id, days_ago, "Chains")]
     bill = billing.build_bill(ShopTime(days_ago, 20, 20), branch_id, items)
-    billing.post_invoice(
-        bill,
-        "sales",
-        customer_id,
-        [("card", bill.total)],
-        expected_outcome=Outcome("conflict", "price_changed"),
-    )
+    billing.post_paid_invoice(bill, "sales", customer_id, Outcome("conflict", "price_changed"))
 
 
 def plan_duplicate_payment(billing: Billing, inventory: Inventory, customer_id: UUID) -> None:

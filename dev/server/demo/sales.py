@@ -128,12 +128,11 @@ def plan_void_invoice(billing: Billing, inventory: Inventory, customer_id: UUID)
     branch_id = billing.plan.main_branch_id
     item = inventory.allocate_item(branch_id, 9, "Rings")
     bill = billing.build_bill(ShopTime(9, 13, 25), branch_id, [item])
-    tender: Tender = ("card", bill.total)
-    billing.post_invoice(bill, "sales", customer_id, [tender])
+    billing.post_paid_invoice(bill, "sales", customer_id)
     payload = {
         "saleId": bill.id,
         "reason": "Wrong size, returned the next morning",
-        "refund": billing.build_payment(tender),
+        "refund": billing.build_payment(("card", bill.total)),
     }
     billing.plan.add_step(ShopTime(8, 10, 45), "owner", "void_invoice", payload)
 
