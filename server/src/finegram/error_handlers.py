@@ -6,10 +6,11 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
+from finegram.core.database import TRANSIENT_ERRORS
 from finegram.core.errors import DomainError, InvalidInputError
+from finegram.photos.stores import PhotoStoreError
 
 logger = logging.getLogger(__name__)
 
@@ -33,12 +34,20 @@ def register_error_handlers(app: FastAPI) -> None:
         code = "too_large" if status == HTTPStatus.REQUEST_ENTITY_TOO_LARGE else status.name.lower()
         return build_error_response(DomainError(code, error.detail, status))
 
-    @app.exception_handler(database_errors.OperationalError)
-    @app.exception_handler(database_errors.InterfaceError)
-    @app.exception_handler(database_errors.TimeoutError)
-    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("transient database failure: %s", error)
+    async def handle_storage_outage(_: Request, error: Exception) -> JSONResponse:
+        logger.warning("transient storage failure: %s", error)
         message = "The server is busy. Please try again in a moment."
         return build_error_response(
             DomainError("unavailable", message, HTTPStatus.SERVICE_UNAVAILABLE)
+        )
+
+    for error_type in (*TRANSIENT_ERRORS, PhotoStoreError):
+        app.add_exception_handler(error_type, handle_storage_outage)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        """Starlette raises the error again after this response, so Uvicorn still logs it."""
+        message = "Something went wrong on the server. Please try again."
+        return build_error_response(
+            DomainError("internal_error", message, HTTPStatus.INTERNAL_SERVER_ERROR)
         )

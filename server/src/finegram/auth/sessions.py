@@ -48,6 +48,10 @@ class Principal:
     sync_state: SyncState
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def lock_user(session: Session, email: str) -> User:
     session.execute(insert(User).values(id=uuid4(), email=email).on_conflict_do_nothing())
     return session.scalars(select(User).where(User.email == email).with_for_update()).one()
@@ -81,14 +85,14 @@ def create_session(session: Session, settings: Settings, email: str) -> tuple[st
     if member is not None:
         bind_membership(session, user, member)
     claims = {"sid": str(auth_session.id), "exp": expires_at}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM), member
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM), member
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             [TOKEN_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )

@@ -1,11 +1,14 @@
 """Engine and session factory. Services take a session and never commit."""
 
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import Engine, create_engine, exc, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 from finegram.settings import DatabaseSettings
 
 SessionFactory = sessionmaker[Session]
+
+# A lost connection, a lock timeout or an exhausted pool: the same work can succeed later.
+TRANSIENT_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:

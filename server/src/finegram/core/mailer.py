@@ -35,7 +35,7 @@ class SmtpMailer:
     def __init__(self, settings: MailSettings) -> None:
         self.settings = settings
 
-    def send_mail(self, mail: Mail) -> None:
+    def build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self.settings.mail_from
         message["To"] = mail.recipient
@@ -43,19 +43,23 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.body)
+        return message
+
+    def send_mail(self, mail: Mail) -> None:
         url = self.settings.smtp_url
         uses_implicit_tls = url.scheme == "smtps"
-        delivery = aiosmtplib.send(
-            message,
-            hostname=str(url.host).strip("[]"),
-            port=url.port,
-            username=unquote(url.username) if url.username else None,
-            password=unquote(url.password) if url.password else None,
-            use_tls=uses_implicit_tls,
-            start_tls=not uses_implicit_tls and url.host not in LOOPBACK_HOSTS,
-            timeout=SMTP_TIMEOUT_SECONDS,
-        )
         try:
+            delivery = aiosmtplib.send(
+                self.build_message(mail),
+                hostname=str(url.host).strip("[]"),
+                port=url.port,
+                username=unquote(url.username) if url.username else None,
+                password=unquote(url.password) if url.password else None,
+                use_tls=uses_implicit_tls,
+                start_tls=not uses_implicit_tls and url.host not in LOOPBACK_HOSTS,
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
             asyncio.run(delivery)
-        except (aiosmtplib.SMTPException, OSError) as error:
+        # ValueError is an unusable recipient. Uncaught, it would block every later mail.
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             raise MailDeliveryError(f"SMTP delivery via {url.host} failed: {error}") from error

@@ -59,6 +59,13 @@ def require_percentage(value: Decimal) -> Decimal:
     return value
 
 
+def normalize_email(address: str) -> str:
+    # A mail header parser decodes an RFC 2047 encoded word, which would name another mailbox.
+    if "=?" in address:
+        raise ValueError("must not contain '=?'")
+    return address.lower()
+
+
 def pad_weight(value: Decimal) -> Decimal:
     return round_half_up(value, WEIGHT_SCALE)
 
@@ -89,7 +96,7 @@ Text = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, pat
 Code = Annotated[Text, StringConstraints(max_length=64)]
 Name = Annotated[Text, StringConstraints(max_length=120)]
 Note = Annotated[Text, StringConstraints(max_length=500)]
-Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalize_email)]
 
 Metal = Literal["gold", "silver", "platinum"]
 MakingMode = Literal["per_gram", "percent", "flat"]

@@ -15,22 +15,18 @@ EDGE_BY_SIZE: dict[PhotoSize, int] = {"full": 1600, "thumbnail": 240}
 JPEG_QUALITY = 85
 
 
-class TooManyPixelsError(DomainError):
-    def __init__(self) -> None:
-        message = "This photo is larger than the limit of 40 megapixels."
-        super().__init__("too_large", message, HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
-
-
 def decode_image(upload: BinaryIO) -> Image.Image:
     try:
         image = Image.open(upload, formats=["JPEG", "PNG", "WEBP"])
         if image.width * image.height > MAX_PIXELS:
-            raise TooManyPixelsError
+            raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_PIXELS} pixels")
         image.thumbnail((EDGE_BY_SIZE["full"], EDGE_BY_SIZE["full"]))
         upright = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:
-        raise TooManyPixelsError from error
-    except (OSError, SyntaxError, ValueError) as error:
+        message = "This photo is larger than the limit of 40 megapixels."
+        raise DomainError("too_large", message, HTTPStatus.REQUEST_ENTITY_TOO_LARGE) from error
+    # On corrupt EXIF data Pillow raises arbitrary types, IndexError among them.
+    except Exception as error:
         message = "This file isn't a complete JPEG, PNG or WebP photo."
         raise DomainError("invalid_image", message) from error
     flattened = Image.new("RGB", upright.size, "white")

@@ -1,5 +1,7 @@
 """Where photo bytes live. Keys are built by the server from UUIDs, never from client text."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Protocol
 from uuid import uuid4
@@ -7,10 +9,24 @@ from uuid import uuid4
 from finegram.settings import PhotoSettings
 
 
+class PhotoStoreError(Exception):
+    pass
+
+
 class PhotoStore(Protocol):
+    """Both methods raise `PhotoStoreError` when the storage fails."""
+
     def write_photo(self, key: str, content: bytes) -> None: ...
 
     def read_photo(self, key: str) -> bytes: ...
+
+
+@contextmanager
+def convert_storage_errors(key: str, *error_types: type[Exception]) -> Iterator[None]:
+    try:
+        yield
+    except error_types as error:
+        raise PhotoStoreError(f"access to photo key {key} failed: {error}") from error
 
 
 class DiskPhotoStore:
@@ -19,13 +35,15 @@ class DiskPhotoStore:
 
     def write_photo(self, key: str, content: bytes) -> None:
         path = self.directory / key
-        path.parent.mkdir(parents=True, exist_ok=True)
         temporary_path = path.with_suffix(f".{uuid4().hex}.tmp")
-        temporary_path.write_bytes(content)
-        temporary_path.replace(path)
+        with convert_storage_errors(key, OSError):
+            path.parent.mkdir(parents=True, exist_ok=True)
+            temporary_path.write_bytes(content)
+            temporary_path.replace(path)
 
     def read_photo(self, key: str) -> bytes:
-        return (self.directory / key).read_bytes()
+        with convert_storage_errors(key, OSError):
+            return (self.directory / key).read_bytes()
 
 
 class S3PhotoStore:
@@ -34,15 +52,21 @@ class S3PhotoStore:
     def __init__(self, bucket: str) -> None:
         # Imported here so that a worker that stores on disk does not pay boto3's memory.
         import boto3
+        from botocore.exceptions import BotoCoreError, ClientError
 
         self.client = boto3.client("s3")
         self.bucket = bucket
+        self.error_types = (BotoCoreError, ClientError)
 
     def write_photo(self, key: str, content: bytes) -> None:
-        self.client.put_object(Bucket=self.bucket, Key=key, Body=content, ContentType="image/jpeg")
+        with convert_storage_errors(key, *self.error_types):
+            self.client.put_object(
+                Bucket=self.bucket, Key=key, Body=content, ContentType="image/jpeg"
+            )
 
     def read_photo(self, key: str) -> bytes:
-        return self.client.get_object(Bucket=self.bucket, Key=key)["Body"].read()
+        with convert_storage_errors(key, *self.error_types):
+            return self.client.get_object(Bucket=self.bucket, Key=key)["Body"].read()
 
 
 def create_photo_store(settings: PhotoSettings) -> PhotoStore:

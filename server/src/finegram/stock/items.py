@@ -140,7 +140,8 @@ def update_item(context: WriteContext, payload: schemas.UpdateItem) -> None:
 
 def delete_item(context: WriteContext, payload: RowReference) -> None:
     [item] = require_items(context, [payload.id])
-    if [movement.reason for movement in item.movements] != ["opening"]:
+    has_history = [movement.reason for movement in item.movements] != ["opening"]
+    if has_history and item.state != "deleted":
         message = f"{item.name} ({item.sku}) has stock history, so can't be deleted."
         raise DomainError("item_has_movements", message)
     move_item(context, item, "delete")

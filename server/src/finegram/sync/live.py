@@ -10,9 +10,8 @@ from uuid import UUID
 
 import psycopg
 from sqlalchemy import func, select
-from sqlalchemy.exc import OperationalError
 
-from finegram.core.database import SessionFactory
+from finegram.core.database import TRANSIENT_ERRORS, SessionFactory
 
 logger = logging.getLogger(__name__)
 
@@ -32,7 +31,7 @@ def notify_business(factory: SessionFactory, business_id: UUID, *, is_staff_chan
     try:
         with factory.begin() as session:
             session.execute(select(func.pg_notify(CHANNEL, payload)))
-    except OperationalError:
+    except TRANSIENT_ERRORS:
         logger.warning("NOTIFY for business %s failed; its clients poll instead", business_id)
 
 

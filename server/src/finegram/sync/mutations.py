@@ -38,7 +38,7 @@ MUTATION_SCHEMAS: dict[str, type[Mutation]] = {
 
 class MutationHeader(BaseModel):
     id: UUID
-    type: str
+    type: object = None
 
 
 @dataclass(frozen=True)
@@ -61,7 +61,7 @@ class ReceivedMutation:
 
 def parse_mutation_header(body: Any) -> ReceivedMutation:
     header = MutationHeader.model_validate(body)
-    return ReceivedMutation(header.id, header.type, body)
+    return ReceivedMutation(header.id, str(header.type), body)
 
 
 AnyMutation: Any = Union[*MUTATION_SCHEMAS.values()]

@@ -4,7 +4,7 @@ import logging
 from dataclasses import replace
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from finegram.auth.sessions import Principal
@@ -12,6 +12,7 @@ from finegram.businesses.context import WriteContext
 from finegram.businesses.models import Business
 from finegram.core.changes import discard_changes, lock_business, publish_changes
 from finegram.core.clock import get_current_time
+from finegram.core.database import TRANSIENT_ERRORS
 from finegram.core.errors import DomainError, MemberRemovedError, PermissionDeniedError
 from finegram.core.models import SyncState
 from finegram.reviews.service import Discrepancy, open_case
@@ -71,12 +72,14 @@ def open_rejection_case(
         context, Discrepancy("write_rejected", message, mutation_json=received.serialize_body())
     )
     publish_changes(context.session, state)
+    # The next refusal expires the session, which would drop an unflushed `state.version`.
+    context.session.flush()
 
 
 def apply_mutation(context: WriteContext, state: SyncState, received: ReceivedMutation) -> Outcome:
     try:
         run_handler(context, state, received)
-    except (OperationalError, InterfaceError):
+    except TRANSIENT_ERRORS:
         raise
     except Exception as error:
         refusal = convert_to_refusal(error, received)

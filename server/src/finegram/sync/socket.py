@@ -6,10 +6,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy.exc import OperationalError
 
 from finegram.auth.sessions import authorize_session, decode_session_id
 from finegram.businesses.roles import ALL_ROLES
+from finegram.core.database import TRANSIENT_ERRORS
 from finegram.core.dependencies import Resources, ResourcesDependency
 from finegram.core.errors import DomainError
 from finegram.sync.live import ChangeListener, Subscription
@@ -68,5 +68,5 @@ async def stream_change_signals(websocket: WebSocket, resources: ResourcesDepend
             await serve_socket(websocket, resources)
         except DomainError as error:
             await websocket.close(CLOSE_CODE_BASE + error.status, error.code)
-        except (TimeoutError, OperationalError):
+        except (TimeoutError, *TRANSIENT_ERRORS):
             await websocket.close(CLOSE_CODE_TRY_AGAIN)

@@ -7,6 +7,7 @@ from finegram.businesses.members import create_invited_member
 from finegram.businesses.models import Branch
 from finegram.businesses.service import require_unused_branch_name
 from finegram.core.errors import DomainError
+from finegram.purchasing.models import VendorPayment
 from finegram.sales.models import Sale
 from finegram.stock.models import Item, RawLot
 
@@ -16,8 +17,9 @@ def update_business(context: WriteContext, payload: schemas.UpdateBusiness) -> N
     changes_currency = (
         "currency" in payload.model_fields_set and payload.currency != business.currency
     )
-    if changes_currency and context.has_row(Sale):
-        raise DomainError("currency_locked", "The currency can't change after the first sale.")
+    if changes_currency and (context.has_row(Sale) or context.has_row(VendorPayment)):
+        message = "The currency can't change after the first sale or vendor payment."
+        raise DomainError("currency_locked", message)
     business.apply_update(payload)
     if business.rounding_step is not None:
         context.require_money(business.rounding_step)
