@@ -1,0 +1,117 @@
+/** Everything that runs for a signed-in member, wired together. */
+import { RuleError } from '@/domain/errors';
+import type { Coordinates, MutationType, PayloadByType } from '@/domain/types';
+import { type ApiClient, createApiClient } from '@/services/apiClient';
+import type { DeviceServices } from '@/services/deviceServices';
+
+import { LiveSocket } from './liveSocket';
+import { LocalValues } from './localValues';
+import { getMemberPrefix, removeValuesWithPrefix } from './storedValues';
+import { SyncEngine } from './syncEngine';
+import { type AccessLoss, SyncScheduler } from './syncScheduler';
+
+export interface WorkspaceOptions {
+  services: DeviceServices;
+  apiUrl: string;
+  token: string;
+  memberId: string;
+  onAccessLost: (reason: AccessLoss) => void;
+}
+
+export class Workspace {
+  readonly api: ApiClient;
+  readonly engine: SyncEngine;
+  readonly scheduler: SyncScheduler;
+  readonly localValues: LocalValues;
+  private readonly socket: LiveSocket;
+  private coordinates: Coordinates | null = null;
+  private stopWatchingConnection: (() => void) | undefined;
+
+  constructor(readonly options: WorkspaceOptions) {
+    const { services, apiUrl, token, memberId } = options;
+    this.api = createApiClient(apiUrl, services.network, token);
+    this.engine = new SyncEngine({
+      memberId,
+      api: this.api,
+      storage: services.storage,
+      getCoordinates: () => this.coordinates,
+    });
+    this.scheduler = new SyncScheduler(() => this.engine.runSync(), options.onAccessLost);
+    this.localValues = new LocalValues(services.storage, memberId);
+    this.socket = new LiveSocket(
+      services.network,
+      apiUrl,
+      token,
+      () => void this.scheduler.requestSync(),
+    );
+  }
+
+  async open(): Promise<void> {
+    await Promise.all([this.engine.loadStoredData(), this.localValues.loadValues()]);
+    void this.refreshCoordinates();
+    this.stopWatchingConnection = this.options.services.network.watchConnection((isConnected) => {
+      if (isConnected) {
+        this.reconnect();
+      } else {
+        this.socket.disconnect();
+        this.scheduler.markOffline();
+      }
+    });
+  }
+
+  reconnect(): void {
+    this.socket.connect();
+    void this.scheduler.requestSync();
+  }
+
+  /** Writes carry the last fix, so waiting for a new one never delays a save. */
+  async refreshCoordinates(): Promise<void> {
+    // Having no fix is normal indoors, and the write is then saved without coordinates.
+    this.coordinates = await this.options.services.location.readCoordinates().catch(() => null);
+  }
+
+  /** Resolves once the write is durable on this device. It syncs in the background. */
+  async submit<Type extends MutationType>(type: Type, payload: PayloadByType[Type]): Promise<void> {
+    await this.engine.submitMutation(type, payload);
+    void this.scheduler.requestSync();
+    void this.refreshCoordinates();
+  }
+
+  /** For a write that needs a connection: waits for the server, and throws its refusal. */
+  async submitOnline<Type extends MutationType>(
+    type: Type,
+    payload: PayloadByType[Type],
+  ): Promise<void> {
+    if (!this.scheduler.store.getState().isOnline) {
+      throw new RuleError('offline', 'This needs a connection.');
+    }
+    const mutationId = await this.engine.submitMutation(type, payload);
+    await this.scheduler.requestSync();
+    const entry = this.engine.store
+      .getState()
+      .rejectedEntries.find(({ mutation }) => mutation.id === mutationId);
+    if (!entry?.rejection) return;
+    await this.engine.dismissRejection(entry);
+    throw new RuleError(entry.rejection.code, entry.rejection.message);
+  }
+
+  stopSyncing(): void {
+    this.stopWatchingConnection?.();
+    this.socket.disconnect();
+    this.scheduler.stop();
+  }
+
+  /** Removes the business's rows from the device. Unsynced writes stay for this member. */
+  async close(): Promise<void> {
+    this.stopSyncing();
+    await this.engine.closeAndRemoveReplica();
+  }
+
+  /** For a removed member, whose unsynced writes the engine has already handed over. */
+  async removeMemberData(): Promise<void> {
+    await removeValuesWithPrefix(
+      this.options.services.storage,
+      getMemberPrefix(this.options.memberId),
+    );
+  }
+}
