@@ -1,0 +1,3 @@
+export { WorkspaceLayout as default } from '@/screens/shell/WorkspaceLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

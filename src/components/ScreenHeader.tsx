@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { IconButton } from './Button';
+import { HStack, VStack } from './Stack';
+import { Text } from './Text';
+
+/** A longer title is set smaller, so that two lines hold a 60-character name. */
+const LONG_TITLE_LENGTH = 18;
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** The small uppercase line above the title. */
+  label?: string;
+  /** A tab's own screen: a larger title, no back button, and the tab bar below. */
+  isRoot?: boolean;
+  /** `IconButton`s or an `ActionMenu`. */
+  actions?: ReactNode;
+}
+
+/** A screen opened by a deep link has nothing behind it, so it returns to Home. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({ title, label, isRoot, actions }: ScreenHeaderProps): ReactElement {
+  const standardVariant = isRoot ? 'pageTitle' : 'stackTitle';
+  const variant = title.length > LONG_TITLE_LENGTH ? 'heading' : standardVariant;
+  return (
+    <HStack gap={SPACING.section} style={styles.header}>
+      {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />}
+      <VStack fill gap={isRoot ? 2 : 0}>
+        {label ? (
+          <Text variant="label" numberOfLines={1}>
+            {label}
+          </Text>
+        ) : null}
+        <Text variant={variant} role="heading" aria-label={title} numberOfLines={2}>
+          {title}
+          <Text variant={variant} color="gold">
+            .
+          </Text>
+        </Text>
+      </VStack>
+      {actions && <HStack>{actions}</HStack>}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.section, paddingBottom: 10 },
+});
