@@ -13,6 +13,11 @@ export function isPurchaseOrderReceivable(order: PurchaseOrder): boolean {
   return order.status === 'approved' || order.status === 'part_received';
 }
 
+/** A draft has not been placed with the vendor, so it is never overdue. */
+export function isPurchaseOrderOverdue(order: PurchaseOrder, today: string): boolean {
+  return isPurchaseOrderReceivable(order) && order.expectedDate < today;
+}
+
 export function calculateOutstandingQty(line: PurchaseLine): Big {
   return Big(line.qtyOrdered).minus(line.qtyReceived);
 }
