@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { CUSTOMER_KIND } from '../contacts/contactKinds';
+import { type ContactPickerProps, ContactPickerSheet } from '../contacts/ContactPickerSheet';
+
+/** Closes itself on a choice. Without `onSelectWalkIn`, it offers no walk-in. */
+export function CustomerPickerSheet(
+  props: ContactPickerProps & { onSelectWalkIn?: () => void },
+): ReactElement {
+  return <ContactPickerSheet kind={CUSTOMER_KIND} {...props} />;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { VENDOR_KIND } from '../contacts/contactKinds';
+import { type ContactPickerProps, ContactPickerSheet } from '../contacts/ContactPickerSheet';
+
+/** Closes itself on a choice. */
+export function VendorPickerSheet(props: ContactPickerProps): ReactElement {
+  return <ContactPickerSheet kind={VENDOR_KIND} {...props} />;
+}
