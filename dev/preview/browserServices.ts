@@ -130,7 +130,9 @@ export const browserServices: DeviceServices = {
   },
   photoFiles,
   sharePdf: (html) => {
-    open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));
+    const fontStyles = document.getElementById('expo-generated-fonts')?.outerHTML ?? '';
+    const page = html.replace('</head>', `<base href="${location.origin}">${fontStyles}</head>`);
+    open(URL.createObjectURL(new Blob([page], { type: 'text/html;charset=utf-8' })));
     return Promise.resolve();
   },
   playHaptic: () => undefined,

@@ -1,8 +1,3 @@
-import { DMMono_500Medium } from '@expo-google-fonts/dm-mono/500Medium';
-import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
-import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { DMSans_800ExtraBold } from '@expo-google-fonts/dm-sans/800ExtraBold';
-import { InstrumentSerif_400Regular } from '@expo-google-fonts/instrument-serif/400Regular';
 import { useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { Stack } from 'expo-router';
@@ -17,14 +12,7 @@ import { FeedbackHost } from '@/components/FeedbackHost';
 import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import { type Runtime, useRuntime, useSessionState } from '@/hooks/useRuntime';
 import { ThemeContext } from '@/hooks/useTheme';
-
-const FONT_FILES = {
-  DMSans_400Regular,
-  DMSans_700Bold,
-  DMSans_800ExtraBold,
-  DMMono_500Medium,
-  InstrumentSerif_400Regular,
-};
+import { FONT_FILES } from '@/services/fontFiles';
 
 async function loadStartupData({ session, preferences }: Runtime): Promise<true> {
   const isRestored = session.store.getState().status !== 'loading';
