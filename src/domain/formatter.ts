@@ -9,6 +9,19 @@ import type { Business, RawLot } from './types';
 const MINUS = '−';
 const NO_BREAK_SPACE = '\u00a0';
 
+type CompactUnit = readonly [size: number, suffix: string];
+
+const INDIAN_COMPACT_UNITS: readonly CompactUnit[] = [
+  [1e7, 'Cr'],
+  [1e5, 'L'],
+  [1e3, 'K'],
+];
+const COMPACT_UNITS: readonly CompactUnit[] = [
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'K'],
+];
+
 export interface DisplayLocale extends NumberLocale {
   groupSeparator: string;
 }
@@ -25,6 +38,7 @@ export class Formatter {
   private readonly currencyPrefix: string;
   private readonly currencySuffix: string;
   private readonly groupPattern: RegExp;
+  private readonly compactUnits: readonly CompactUnit[];
   private readonly timeZone: string;
 
   constructor(
@@ -48,6 +62,7 @@ export class Formatter {
     this.currencySymbol = (prefix + suffix).trim();
     const usesIndianGroups = plainFormat.format(100000).length === '1,00,000'.length;
     this.groupPattern = usesIndianGroups ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
+    this.compactUnits = usesIndianGroups ? INDIAN_COMPACT_UNITS : COMPACT_UNITS;
   }
 
   private splitNumber(value: Big.BigSource, scale?: number): [string, string, string] {
@@ -63,6 +78,12 @@ export class Formatter {
   /** Without `scale`, shows only the decimals that the value has. */
   formatNumber(value: Big.BigSource, scale?: number): string {
     return this.splitNumber(value, scale).join('');
+  }
+
+  /** A round number on a chart's axis: "2.5L" in en-IN, "250K" in en-US. */
+  formatCompactNumber(value: number): string {
+    const [size, suffix] = this.compactUnits.find(([unitSize]) => value >= unitSize) ?? [1, ''];
+    return this.formatNumber(Big(value).div(size)) + suffix;
   }
 
   splitMoney(amount: Big.BigSource, scale = this.currencyScale): MoneyParts {
