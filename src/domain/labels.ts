@@ -90,3 +90,9 @@ export function formatPurityLabel(metal: Metal, purity: number): string {
   const karat = getKarat(metal, purity);
   return karat ? `${karat}K` : `${purity} ${metal}`;
 }
+
+/** "Lotus ring", "Lotus ring +2". */
+export function summarizeNames(names: readonly string[]): string {
+  const [firstName = ''] = names;
+  return names.length > 1 ? `${firstName} +${names.length - 1}` : firstName;
+}
