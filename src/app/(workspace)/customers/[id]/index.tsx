@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { CustomerScreen } from '@/screens/customers/CustomerScreen';
+
+export default withPermission('sell', CustomerScreen);

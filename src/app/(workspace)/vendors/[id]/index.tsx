@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { VendorScreen } from '@/screens/vendors/VendorScreen';
+
+export default withPermission('manageStock', VendorScreen);

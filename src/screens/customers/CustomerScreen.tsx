@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+
+import { Stat } from '@/components/Figures';
+import { MissingRowScreen } from '@/components/History';
+import { summarizeNames } from '@/domain/labels';
+import { calculateBalanceDue, isStandingInvoice } from '@/domain/sales';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHistory } from '@/hooks/useHistory';
+import { useRow, useTable } from '@/hooks/useReplica';
+
+import { ContactDetailScreen, sortNewestFirst } from '../contacts/ContactDetailScreen';
+import { CUSTOMER_KIND } from '../contacts/contactKinds';
+import { SaleRow } from '../shared/SaleRow';
+
+export function CustomerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const formatter = useFormatter();
+  const customer = useRow('customers', id);
+  const sales = useTable('sales');
+  const recentSales = useMemo(
+    () => sortNewestFirst(sales.getAll().filter((sale) => sale.customerId === id)),
+    [sales, id],
+  );
+  const history = useHistory('sales', { customerId: id }, recentSales);
+  if (!customer) return <MissingRowScreen noun="Customer" />;
+
+  const unpaidCount = recentSales.filter((sale) => calculateBalanceDue(sale).gt(0)).length;
+  const lastInvoice = history.rows.find(isStandingInvoice);
+  return (
+    <ContactDetailScreen
+      kind={CUSTOMER_KIND}
+      contact={customer}
+      stats={
+        <>
+          <Stat label="Sales" value={formatter.formatNumber(customer.saleCount)} />
+          <Stat
+            label="Unpaid"
+            value={formatter.formatNumber(unpaidCount)}
+            color={unpaidCount > 0 ? 'negative' : 'text'}
+          />
+          <Stat
+            label="Last bought"
+            value={lastInvoice ? formatter.formatDate(lastInvoice.businessDate, 'D MMM YY') : '—'}
+          />
+        </>
+      }
+      historyTitle="Purchase history"
+      history={history}
+      renderDocument={(sale) => (
+        <SaleRow
+          sale={sale}
+          title={summarizeNames(sale.lines.map((line) => line.name))}
+          subtitle={`${sale.number ?? 'Number pending'} · ${formatter.formatDate(sale.businessDate, 'D\u00a0MMM\u00a0YY')}`}
+        />
+      )}
+      mainAction={{ label: 'New sale', onPress: () => router.push(`/sales/new?customerId=${id}`) }}
+    />
+  );
+}
