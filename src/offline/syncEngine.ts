@@ -35,6 +35,8 @@ export interface SyncEngineOptions {
   api: ApiClient;
   storage: KeyValueStorage;
   getCoordinates?: () => Coordinates | null;
+  /** Defaults to `Date.now`. */
+  getDeviceTime?: () => number;
 }
 
 export class SyncEngine {
@@ -62,9 +64,13 @@ export class SyncEngine {
     this.replicaStorage = new ReplicaStorage(options.storage, options.memberId);
   }
 
+  private getDeviceTime(): number {
+    return this.options.getDeviceTime?.() ?? Date.now();
+  }
+
   /** The device's clock, corrected from the server's. */
   getCurrentTime(): number {
-    return Date.now() + (this.confirmed?.clockOffsetMs ?? 0);
+    return this.getDeviceTime() + (this.confirmed?.clockOffsetMs ?? 0);
   }
 
   async loadStoredData(): Promise<void> {
@@ -102,14 +108,10 @@ export class SyncEngine {
         throw new RuleError('signed_out', 'You no longer have access to this business.');
       }
       const occurredAt = new Date(this.getCurrentTime()).toISOString();
-      // TypeScript cannot correlate `type` with `payload` through the type parameter.
-      const mutation = {
-        id: createId(),
-        type,
-        occurredAt,
-        ...this.options.getCoordinates?.(),
-        payload,
-      } as Mutation;
+      const coordinates = this.options.getCoordinates?.();
+      const json = JSON.stringify({ id: createId(), type, occurredAt, ...coordinates, payload });
+      // The JSON copy is what a restart reads: no undefined field, no object shared with the caller.
+      const mutation = JSON.parse(json) as Mutation;
       const changedReplica = applyNewMutation(replica, this.options.memberId, mutation);
       await this.outbox.appendEntry(mutation);
       const isCurrent = this.store.getState().replica === replica;
@@ -119,7 +121,8 @@ export class SyncEngine {
   }
 
   async dismissRejection(entry: OutboxEntry): Promise<void> {
-    await this.outbox.dismissRejection(entry);
+    // Queued behind any running save, which would otherwise store the rejection again.
+    await this.saveQueue.runTask(() => this.outbox.dismissRejection(entry));
     this.publishState(this.store.getState().replica);
   }
 
@@ -145,26 +148,37 @@ export class SyncEngine {
       this.confirmed?.replica ?? EMPTY_REPLICA,
       this.confirmed?.cursor ?? null,
       (progress) => this.store.setState({ progress }),
+      () => this.getDeviceTime(),
     );
     await this.round.runToCompletion(this.outbox.pendingEntries);
     return this.round;
   }
 
+  /**
+   * A response that was read late, as after a suspension, bounds the offset only loosely. So the
+   * offset changes only when the response contradicts it, and then never runs ahead of the server.
+   */
+  private estimateClockOffset(round: SyncRound): number {
+    const offsetMs = this.confirmed?.clockOffsetMs ?? 0;
+    const { minimumMs, maximumMs } = round.clockOffsetRange;
+    const isConsistent =
+      offsetMs > minimumMs - CLOCK_TOLERANCE_MS && offsetMs < maximumMs + CLOCK_TOLERANCE_MS;
+    return isConsistent ? offsetMs : minimumMs;
+  }
+
   private commitRound(round: SyncRound): void {
     this.round = null;
     const previous = this.confirmed;
-    const nowMs = Date.now() + round.clockOffsetMs;
+    const clockOffsetMs = this.estimateClockOffset(round);
+    const nowMs = this.getDeviceTime() + clockOffsetMs;
     let { replica } = round;
     if (nowMs - this.prunedAtMs > DAY_MS) {
       replica = pruneClosedRows(replica, nowMs);
       this.prunedAtMs = nowMs;
     }
-    const isClockStable =
-      previous && Math.abs(round.clockOffsetMs - previous.clockOffsetMs) < CLOCK_TOLERANCE_MS;
-    const clockOffsetMs = isClockStable ? previous.clockOffsetMs : round.clockOffsetMs;
     const cursor = round.cursor ?? '';
     if (
-      isClockStable &&
+      clockOffsetMs === previous?.clockOffsetMs &&
       cursor === previous.cursor &&
       replica === previous.replica &&
       round.results.size === 0
@@ -203,6 +217,8 @@ export class SyncEngine {
   /** Stops the engine and removes the stored rows. The outbox stays, for the member's return. */
   async closeAndRemoveReplica(): Promise<void> {
     this.isClosed = true;
+    // The next engine must find every entry, or it would reuse a sequence number.
+    await this.writeQueue.runTask(() => Promise.resolve());
     await this.saveQueue.runTask(() => this.replicaStorage.removeSnapshot());
   }
 }

@@ -14,10 +14,16 @@ export interface SyncProgress {
   totalCount: number;
 }
 
+/** The server read its clock between a request and its response, which bounds the offset. */
+interface ClockOffsetRange {
+  minimumMs: number;
+  maximumMs: number;
+}
+
 /** A failed round keeps what it has received, and `runToCompletion` resumes from there. */
 export class SyncRound {
   readonly results = new Map<string, Schemas['MutationResult']>();
-  clockOffsetMs = 0;
+  clockOffsetRange: ClockOffsetRange = { minimumMs: 0, maximumMs: 0 };
   private download: SyncProgress | null = null;
 
   constructor(
@@ -25,11 +31,15 @@ export class SyncRound {
     public replica: Replica,
     public cursor: string | null,
     private readonly onProgress: (progress: SyncProgress) => void,
+    private readonly getDeviceTime: () => number,
   ) {}
 
-  private applyPage(page: Schemas['PullResponse']): void {
-    // Measured on arrival, so the corrected clock is never ahead of the server's.
-    this.clockOffsetMs = Date.parse(page.serverTime) - Date.now();
+  private applyPage(page: Schemas['PullResponse'], requestedAtMs: number): void {
+    const serverTimeMs = Date.parse(page.serverTime);
+    this.clockOffsetRange = {
+      minimumMs: serverTimeMs - this.getDeviceTime(),
+      maximumMs: serverTimeMs - requestedAtMs,
+    };
     const base = page.requiresReset ? EMPTY_REPLICA : this.replica;
     const changes: { [Name in Collection]: RowByCollection[Name][] } = page.changes;
     this.replica = mapTables(base, (table, name) =>
@@ -52,18 +62,20 @@ export class SyncRound {
     const unanswered = entries.filter((entry) => !this.results.has(entry.mutation.id));
     for (const mutations of splitIntoBatches(unanswered)) {
       this.onProgress({ kind: 'upload', doneCount: this.results.size, totalCount: entries.length });
+      const requestedAtMs = this.getDeviceTime();
       const page = await readResponse(
         this.api.POST('/sync', { body: { since: this.cursor, mutations } }),
       );
-      this.applyPage(page);
+      this.applyPage(page, requestedAtMs);
       for (const result of page.results) this.results.set(result.id, result);
       hasMore = page.hasMore;
     }
     while (hasMore) {
+      const requestedAtMs = this.getDeviceTime();
       const page = await readResponse(
         this.api.GET('/sync', { params: { query: { since: this.cursor } } }),
       );
-      this.applyPage(page);
+      this.applyPage(page, requestedAtMs);
       hasMore = page.hasMore;
     }
   }

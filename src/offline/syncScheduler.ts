@@ -33,10 +33,7 @@ export class SyncScheduler {
   /** Resolves when a sync that started after this call has ended. It never rejects. */
   requestSync(): Promise<void> {
     this.isRequested = true;
-    this.running ??= this.syncWhileRequested().finally(() => {
-      this.running = null;
-      if (this.isRequested && !this.isStopped) void this.requestSync();
-    });
+    this.running ??= this.syncWhileRequested();
     return this.running;
   }
 
@@ -60,6 +57,8 @@ export class SyncScheduler {
         this.handleFailure(error);
       }
     }
+    // Cleared in the same tick as the loop's last check, so no request joins a finished loop.
+    this.running = null;
     if (this.isStopped) return;
     const delayMs =
       this.failureCount > 0 ? calculateRetryDelayMs(this.failureCount) : POLL_INTERVAL_MS;

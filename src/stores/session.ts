@@ -48,7 +48,11 @@ export class Session {
       apiUrl: this.apiUrl,
       token,
       memberId,
-      onAccessLost: (reason) => void this.endSession(reason),
+      onAccessLost: (reason) => {
+        this.endSession(reason).catch((error: unknown) => {
+          console.error(`Removing the stored data after ${reason} failed`, error);
+        });
+      },
     });
     await workspace.open();
     this.store.setState({ status: 'signed_in', credentials, workspace }, true);
@@ -94,20 +98,26 @@ export class Session {
   async signOut(): Promise<void> {
     const state = this.store.getState();
     if (!('credentials' in state)) return;
-    await this.endSession(null);
-    // Signing out works offline; the server's session row then lapses at its expiry.
-    this.createApi(state.credentials.token)
-      .POST('/auth/sign-out')
-      .catch(() => undefined);
+    await this.endSession(null).finally(() => {
+      // Signing out works offline; the server's session row then lapses at its expiry.
+      this.createApi(state.credentials.token)
+        .POST('/auth/sign-out')
+        .catch(() => undefined);
+    });
   }
 
+  /** The session ends even if storage fails, because a closed workspace accepts no write. */
   private async endSession(reason: AccessLoss | null): Promise<void> {
     const state = this.store.getState();
-    if (state.status === 'signed_in') {
-      await state.workspace.close();
-      if (reason === 'member_removed') await state.workspace.removeMemberData();
+    try {
+      if (state.status === 'signed_in') {
+        await state.workspace.close();
+        if (reason === 'member_removed') await state.workspace.removeMemberData();
+      }
+    } finally {
+      await this.services.secureStore
+        .deleteSecret(SESSION_KEY)
+        .finally(() => this.store.setState({ status: 'signed_out', reason }, true));
     }
-    await this.services.secureStore.deleteSecret(SESSION_KEY);
-    this.store.setState({ status: 'signed_out', reason }, true);
   }
 }

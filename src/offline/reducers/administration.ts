@@ -7,6 +7,15 @@ import type { Branch, Schemas } from '@/domain/types';
 import type { Draft } from './draft';
 
 export function updateBusiness(draft: Draft, payload: Schemas['UpdateBusiness']): void {
+  const { sales, purchaseOrders } = draft.replica;
+  const changesCurrency = payload.currency && payload.currency !== draft.business.currency;
+  if (
+    changesCurrency &&
+    (sales.size > 0 || purchaseOrders.getAll().some((order) => order.payments.length > 0))
+  ) {
+    const message = "The currency can't change after the first sale or vendor payment.";
+    throw new RuleError('currency_locked', message);
+  }
   draft.updateRow('businesses', draft.business.id, payload);
 }
 

@@ -2,7 +2,7 @@
  * The optimistic effect of every mutation type. A reducer also checks the mutation's rules, so a
  * user sees a refusal in the form. There is no rollback: a rejected mutation is no longer applied.
  */
-import { captureRuleError, RuleError } from '@/domain/errors';
+import { RuleError } from '@/domain/errors';
 import { hasPermission, type Permission } from '@/domain/permissions';
 import type { Replica } from '@/domain/replica';
 import type { Mutation, MutationType, PayloadByType } from '@/domain/types';
@@ -100,8 +100,15 @@ export function applyPendingMutations(
   mutations: readonly Mutation[],
 ): Replica {
   return mutations.reduce((replica, mutation) => {
-    const draft = new Draft(replica, memberId, mutation, true);
-    const outcome = captureRuleError(() => runReducer(draft, mutation.type, mutation.payload));
-    return outcome instanceof RuleError ? replica : outcome;
+    try {
+      const draft = new Draft(replica, memberId, mutation, true);
+      return runReducer(draft, mutation.type, mutation.payload);
+    } catch (error) {
+      // Rethrowing would fail every start of the app, and the outbox would never be sent.
+      if (!(error instanceof RuleError)) {
+        console.error(`Replaying mutation ${mutation.id} failed`, error);
+      }
+      return replica;
+    }
   }, confirmed);
 }

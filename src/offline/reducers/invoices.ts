@@ -87,6 +87,9 @@ export function voidInvoice(draft: Draft, payload: Schemas['VoidInvoice']): void
   let invoice = requireStandingInvoice(draft, payload.saleId);
   const { refund, reason } = payload;
   if (refund) {
+    if (Big(refund.amount).gt(invoice.total)) {
+      throw new RuleError('refund_exceeds_total', 'The refund is more than the invoice total.');
+    }
     invoice = addPayment(draft, invoice, { ...refund, amount: Big(refund.amount).neg().toFixed() });
   }
   for (const item of findItemsHeldBy(draft, invoice)) {
