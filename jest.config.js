@@ -18,17 +18,22 @@ function createScreenProject(displayName, preset) {
   };
 }
 
+function createNodeProject(displayName, directory) {
+  return {
+    displayName,
+    roots: [`<rootDir>/${directory}`],
+    testMatch: ['**/*.test.ts'],
+    transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1.5GB',
   projects: [
-    {
-      displayName: 'logic',
-      roots: ['<rootDir>/src'],
-      testMatch: ['**/*.test.ts'],
-      transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    },
+    createNodeProject('logic', 'src'),
+    createNodeProject('simulation', 'simulation'),
     createScreenProject('ios', iosPreset),
     createScreenProject('android', androidPreset),
   ],
