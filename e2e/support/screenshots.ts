@@ -32,7 +32,7 @@ function scaleText(fontScale: number) {
   )) {
     const isText = element.getAttribute('dir') === 'auto' || !element.hasAttribute('dir');
     const isCapped =
-      parseFloat(getComputedStyle(element).fontSize) >= 28 || element.closest('[role=tab]');
+      parseFloat(getComputedStyle(element).fontSize) >= 28 || element.closest('[role=tab], nav');
     if (isText) element.style.zoom = String(isCapped ? Math.min(fontScale, 1.15) : fontScale);
   }
 }

@@ -47,7 +47,8 @@ export function ScreenFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSignedIn = use(WorkspaceContext) !== null;
-  const bottomInset = header.isRoot ? 0 : insets.bottom;
+  const hasTabBar = header.isRoot && isSignedIn;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   return (
     <Page>
       <ScreenHeader {...header} />

@@ -16,6 +16,8 @@ export interface ScreenHeaderProps {
   title: string;
   /** The small uppercase line above the title. */
   label?: string;
+  /** A `Badge` at the end of the label's line. */
+  labelAccessory?: ReactNode;
   /** A tab's own screen: a larger title, no back button, and the tab bar below. */
   isRoot?: boolean;
   /** `IconButton`s or an `ActionMenu`. */
@@ -28,7 +30,8 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-export function ScreenHeader({ title, label, isRoot, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+  const { title, label, labelAccessory, isRoot, actions } = props;
   const standardVariant = isRoot ? 'pageTitle' : 'stackTitle';
   const variant = title.length > LONG_TITLE_LENGTH ? 'heading' : standardVariant;
   return (
@@ -36,9 +39,14 @@ export function ScreenHeader({ title, label, isRoot, actions }: ScreenHeaderProp
       {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />}
       <VStack fill gap={isRoot ? 2 : 0}>
         {label ? (
-          <Text variant="label" numberOfLines={1}>
-            {label}
-          </Text>
+          <HStack>
+            <VStack fill>
+              <Text variant="label" numberOfLines={1}>
+                {label}
+              </Text>
+            </VStack>
+            {labelAccessory}
+          </HStack>
         ) : null}
         <Text variant={variant} role="heading" aria-label={title} numberOfLines={2}>
           {title}

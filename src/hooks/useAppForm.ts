@@ -17,6 +17,8 @@ import { describeError } from '@/stores/feedback';
 export interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
+  /** Runs on valid values. If it resolves to false, nothing is submitted and the form stays open. */
+  confirmSubmit?: (values: Output) => Promise<boolean>;
   /** An error that it throws is shown, and the form keeps what was typed. */
   onSubmit: (values: Output) => Promise<void> | void;
   /** Leaves the form after a successful submit, once the discard prompt has been switched off. */
@@ -39,6 +41,7 @@ export type AppForm<Input extends FieldValues, Output> = UseFormReturn<Input, un
 export function useAppForm<Input extends FieldValues, Output extends FieldValues>({
   schema,
   defaultValues,
+  confirmSubmit,
   onSubmit,
   onSaved,
   fieldByErrorCode = {},
@@ -55,6 +58,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
 
   async function submitValues(values: Output): Promise<void> {
     Keyboard.dismiss();
+    if (confirmSubmit && !(await confirmSubmit(values))) return;
     try {
       await onSubmit(values);
       setIsSaved(onSaved !== undefined);
