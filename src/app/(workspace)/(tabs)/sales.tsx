@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { SalesScreen } from '@/screens/sales/SalesScreen';
+
+export default withPermission('sell', SalesScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { NewSaleScreen } from '@/screens/newSale/NewSaleScreen';
+
+export default withPermission('sell', NewSaleScreen);

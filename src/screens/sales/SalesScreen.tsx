@@ -1,0 +1,173 @@
+import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { type ComponentProps, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/Button';
+import { ChipRow, ChoiceChips, FilterChip } from '@/components/Chip';
+import { EmptyState, NoMatchState } from '@/components/EmptyState';
+import { HistoryFooter } from '@/components/History';
+import { ListScreen } from '@/components/ListScreen';
+import { SearchField } from '@/components/SearchField';
+import { listOptions } from '@/domain/labels';
+import { calculateDailySales } from '@/domain/sales';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHistory } from '@/hooks/useHistory';
+import { useActiveBranches, useTable } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
+import { useLocalValue } from '@/hooks/useWorkspace';
+import { SaleRow } from '@/screens/shared/SaleRow';
+import { CART, SALE_DRAFTS, type SaleDraft } from '@/stores/cart';
+
+import { DraftRow } from './DraftRow';
+import {
+  hasOlderSales,
+  SALE_FILTER_LABELS,
+  type SaleCriteria,
+  type SaleFilter,
+  searchSales,
+} from './saleSearch';
+
+const NO_CRITERIA: SaleCriteria = { query: '', filter: 'all', branchId: null };
+const FILTER_OPTIONS = listOptions(SALE_FILTER_LABELS);
+
+function openNewSale(): void {
+  router.push('/sales/new');
+}
+
+const EMPTY_STATES: Partial<Record<SaleFilter, ComponentProps<typeof EmptyState>>> = {
+  all: {
+    icon: ReceiptText,
+    title: 'No sales yet',
+    message: "Scan a piece and it is priced at today's rate.",
+    action: { label: 'Start a sale', onPress: openNewSale },
+  },
+  due: {
+    icon: CircleCheck,
+    tone: 'positive',
+    title: 'Nothing is due',
+    message: 'Every invoice has been paid in full.',
+  },
+  orders: {
+    icon: ClipboardList,
+    title: 'No open orders',
+    message: 'Save a sale as an order to reserve its pieces for a customer.',
+  },
+  drafts: {
+    icon: Bookmark,
+    title: 'No drafts',
+    message: 'Save a sale as a draft to finish it later on this phone.',
+  },
+};
+
+/** A draft belongs to this device and not to a branch, so the branch filter leaves it in. */
+function useMatchingDrafts({ query, filter }: SaleCriteria): SaleDraft[] {
+  const [drafts] = useLocalValue(SALE_DRAFTS);
+  const customers = useTable('customers');
+  return useMemo(() => {
+    if (filter !== 'all' && filter !== 'drafts') return [];
+    const term = query.trim().toLowerCase();
+    return drafts.filter(({ cart }) => {
+      const customer = customers.get(cart.customerId);
+      return [customer?.name, customer?.phone].join('\n').toLowerCase().includes(term);
+    });
+  }, [drafts, customers, query, filter]);
+}
+
+function useTodayLabel(branchId: string | null): string {
+  const formatter = useFormatter();
+  const sales = useTable('sales');
+  const today = useToday();
+  const [dailySales] = useMemo(
+    () => calculateDailySales(sales, [today], branchId),
+    [sales, today, branchId],
+  );
+  if (!dailySales?.invoices.length) return 'Invoices and orders';
+  return `${formatter.formatCount(dailySales.invoices.length, 'invoice')} today`;
+}
+
+export function SalesScreen(): ReactElement {
+  const formatter = useFormatter();
+  const sales = useTable('sales');
+  const branches = useActiveBranches();
+  const [cart] = useLocalValue(CART);
+  const [typedCriteria, setCriteria] = useState(NO_CRITERIA);
+  const criteria = useDeferredValue(typedCriteria);
+  const { filter, branchId } = criteria;
+  const search = criteria.query.trim();
+
+  const drafts = useMatchingDrafts(criteria);
+  const recentSales = useMemo(() => searchSales(sales, criteria), [sales, criteria]);
+  const history = useHistory(
+    'sales',
+    {
+      search: search || undefined,
+      branchId: branchId ?? undefined,
+      status: filter === 'paid' || filter === 'void' ? filter : undefined,
+    },
+    recentSales,
+  );
+  const matchingSales = hasOlderSales(filter) ? history.rows : recentSales;
+  const rows = useMemo(() => [...drafts, ...matchingSales], [drafts, matchingSales]);
+  const emptyState = search === '' && branchId === null ? EMPTY_STATES[filter] : undefined;
+
+  return (
+    <ListScreen
+      isRoot
+      title="Sales"
+      label={useTodayLabel(branchId)}
+      actions={<IconButton icon={Plus} label="New sale" variant="primary" onPress={openNewSale} />}
+      toolbar={
+        <>
+          <SearchField
+            label="Number, reference or customer"
+            value={typedCriteria.query}
+            onChange={(query) => setCriteria({ ...typedCriteria, query })}
+          />
+          <ChipRow>
+            <ChoiceChips
+              options={FILTER_OPTIONS}
+              value={typedCriteria.filter}
+              onChange={(value) => setCriteria({ ...typedCriteria, filter: value })}
+            />
+            {branches.length > 1 && (
+              <FilterChip
+                label="Branch"
+                allLabel="All branches"
+                options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+                value={typedCriteria.branchId}
+                onChange={(value) => setCriteria({ ...typedCriteria, branchId: value })}
+              />
+            )}
+          </ChipRow>
+        </>
+      }
+      listHeader={
+        cart.lines.length > 0 && (
+          <Banner
+            tone="accent"
+            icon={ShoppingBag}
+            title="Continue the open sale"
+            message={`· ${formatter.formatCount(cart.lines.length, 'piece')}`}
+            onPress={openNewSale}
+          />
+        )
+      }
+      rows={rows}
+      renderRow={(row) => ('cart' in row ? <DraftRow draft={row} /> : <SaleRow sale={row} />)}
+      emptyState={
+        emptyState ? (
+          <EmptyState {...emptyState} />
+        ) : (
+          <NoMatchState onClear={() => setCriteria(NO_CRITERIA)} />
+        )
+      }
+      listFooter={hasOlderSales(filter) && <HistoryFooter history={history} noun="sales" />}
+    />
+  );
+}
