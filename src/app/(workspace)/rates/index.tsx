@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { RatesScreen } from '@/screens/rates/RatesScreen';
+
+export default withPermission('administer', RatesScreen);

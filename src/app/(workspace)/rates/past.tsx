@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { PastRatesScreen } from '@/screens/rates/PastRatesScreen';
+
+export default withPermission('administer', PastRatesScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { PricingScreen } from '@/screens/settings/PricingScreen';
+
+export default withPermission('administer', PricingScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { ReorderLevelsScreen } from '@/screens/settings/ReorderLevelsScreen';
+
+export default withPermission('administer', ReorderLevelsScreen);

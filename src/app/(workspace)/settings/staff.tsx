@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { StaffScreen } from '@/screens/settings/StaffScreen';
+
+export default withPermission('administer', StaffScreen);
