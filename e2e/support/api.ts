@@ -45,7 +45,7 @@ export async function signIn(email: string): Promise<Credentials> {
 export class TestBusiness {
   branchId = '';
 
-  private constructor(readonly owner: Credentials) {}
+  constructor(readonly owner: Credentials) {}
 
   static async create(setup: Partial<Schemas['BusinessSetup']> = {}) {
     const credentials = await signIn(createEmail());
