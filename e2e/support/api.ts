@@ -116,7 +116,11 @@ export class TestBusiness {
   }
 
   /** Posts an unpaid invoice for `item` at the default rate, and returns its id. */
-  async postInvoice(item: Schemas['CreateItem'], overrides: Partial<Schemas['PostInvoice']> = {}) {
+  async postInvoice(
+    item: Schemas['CreateItem'],
+    overrides: Partial<Schemas['PostInvoice']> = {},
+    expectedStatus = 'ok',
+  ) {
     const {
       id: itemId,
       sku,
@@ -142,19 +146,23 @@ export class TestBusiness {
       makingValue,
     };
     const id = randomUUID();
-    await this.pushMutation('post_invoice', {
-      id,
-      branchId: this.branchId,
-      customerId: overrides.customerId ?? (await this.createCustomer()),
-      lines: [{ ...line, rate: '6000', stoneValue: '0' }],
-      exchange: null,
-      discount: '0',
-      taxRatePct: '3',
-      taxBase: 'after_exchange',
-      roundingStep: null,
-      payments: [],
-      ...overrides,
-    });
+    await this.pushMutation(
+      'post_invoice',
+      {
+        id,
+        branchId: this.branchId,
+        customerId: overrides.customerId ?? (await this.createCustomer()),
+        lines: [{ ...line, rate: '6000', stoneValue: '0' }],
+        exchange: null,
+        discount: '0',
+        taxRatePct: '3',
+        taxBase: 'after_exchange',
+        roundingStep: null,
+        payments: [],
+        ...overrides,
+      },
+      expectedStatus,
+    );
     return id;
   }
 
