@@ -17,17 +17,22 @@ export function hasMovedSince(item: Item, instant: string): boolean {
 }
 
 /** Returns why the item does not belong in the count, or null if it does. */
-export function getExtraReason(item: Item, scope: CountScope): CountExtra['reason'] | null {
+export function getExtraReason(
+  item: Item,
+  scope: Omit<CountScope, 'startedAt'>,
+): CountExtra['reason'] | null {
   if (item.status === 'sold') return 'sold';
   if (item.status !== 'in_stock' && item.status !== 'reserved') return 'not_in_stock';
   if (item.branchId !== scope.branchId) return 'other_branch';
   return scope.category && item.category !== scope.category ? 'other_category' : null;
 }
 
+export function isItemExpected(item: Item, scope: CountScope): boolean {
+  return !getExtraReason(item, scope) && !hasMovedSince(item, scope.startedAt);
+}
+
 export function listExpectedItems(items: Table<Item>, scope: CountScope): Item[] {
-  return items
-    .getAll()
-    .filter((item) => !getExtraReason(item, scope) && !hasMovedSince(item, scope.startedAt));
+  return items.getAll().filter((item) => isItemExpected(item, scope));
 }
 
 export function sumGrossWeight(items: readonly Item[]): string {
