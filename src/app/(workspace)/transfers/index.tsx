@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { TransfersScreen } from '@/screens/transfers/TransfersScreen';
+
+export default withPermission('manageStock', TransfersScreen);
