@@ -1,0 +1,1 @@
+export { LowStockScreen as default } from '@/screens/lowStock/LowStockScreen';
