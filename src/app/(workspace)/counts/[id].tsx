@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { CountResultScreen } from '@/screens/counts/CountResultScreen';
+
+export default withPermission('manageStock', CountResultScreen);

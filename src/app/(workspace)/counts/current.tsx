@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { CurrentCountScreen } from '@/screens/counts/CurrentCountScreen';
+
+export default withPermission('manageStock', CurrentCountScreen);

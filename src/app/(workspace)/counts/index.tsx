@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { CountsScreen } from '@/screens/counts/CountsScreen';
+
+export default withPermission('manageStock', CountsScreen);
