@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -23,6 +23,8 @@ interface ListScreenProps<Entry> extends ScreenProps {
   listHeader?: ReactNode;
   /** Scrolls with the list, below the card. */
   listFooter?: ReactNode;
+  /** The list returns to its top when this changes: the search text and filters. */
+  scrollResetKey?: string;
 }
 
 /** A screen with one card of divided rows, of which only the visible ones are mounted. */
@@ -32,15 +34,21 @@ export function ListScreen<Entry extends { id: string }>({
   emptyState,
   listHeader,
   listFooter,
+  scrollResetKey,
   ...props
 }: ListScreenProps<Entry>): ReactElement {
   const { colors } = useTheme();
   const paddingBottom = useContentBottomPadding(props);
   const refreshControl = useSyncRefreshControl();
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   const surface = { backgroundColor: colors.card, borderColor: colors.divider };
   return (
     <ScreenFrame {...props}>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (
