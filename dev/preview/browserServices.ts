@@ -91,8 +91,10 @@ const photoFiles: PhotoFiles = {
   storePhoto: async (photoId, uri) =>
     indexedDb.set(photoId, await (await fetch(uri)).blob(), photoStore),
   getPhotoUri: async (photoId) => URL.createObjectURL(await readPhoto(photoId)),
-  readPhoto,
+  readPhoto: async (photoId) => (await indexedDb.get<Blob>(photoId, photoStore)) ?? null,
   deletePhoto: (photoId) => indexedDb.del(photoId, photoStore),
+  // A page cannot clear the browser's HTTP cache.
+  clearCache: () => Promise.resolve(),
 };
 
 function readLocale(): DeviceLocale {

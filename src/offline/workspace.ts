@@ -6,6 +6,7 @@ import type { DeviceServices } from '@/services/deviceServices';
 
 import { LiveSocket } from './liveSocket';
 import { LocalValues } from './localValues';
+import { PhotoQueue } from './photoQueue';
 import { getMemberPrefix, removeValuesWithPrefix } from './storedValues';
 import { SyncEngine } from './syncEngine';
 import { type AccessLoss, SyncScheduler } from './syncScheduler';
@@ -18,11 +19,17 @@ export interface WorkspaceOptions {
   onAccessLost: (reason: AccessLoss) => void;
 }
 
+/** A photo file that cannot be removed must not prevent opening or closing the workspace. */
+function logPhotoCleanupError(error: unknown): void {
+  console.error('Photo cleanup failed', error);
+}
+
 export class Workspace {
   readonly api: ApiClient;
   readonly engine: SyncEngine;
   readonly scheduler: SyncScheduler;
   readonly localValues: LocalValues;
+  readonly photoQueue: PhotoQueue;
   private readonly socket: LiveSocket;
   private coordinates: Coordinates | null = null;
   private stopWatchingConnection: (() => void) | undefined;
@@ -38,6 +45,7 @@ export class Workspace {
     });
     this.scheduler = new SyncScheduler(() => this.engine.runSync(), options.onAccessLost);
     this.localValues = new LocalValues(services.storage, memberId);
+    this.photoQueue = new PhotoQueue(this.api, services.photoFiles, this.localValues);
     this.socket = new LiveSocket(
       services.network,
       apiUrl,
@@ -48,6 +56,8 @@ export class Workspace {
 
   async open(): Promise<void> {
     await Promise.all([this.engine.loadStoredData(), this.localValues.loadValues()]);
+    const { replica } = this.engine.store.getState();
+    if (replica) await this.photoQueue.recoverDrafts(replica.items).catch(logPhotoCleanupError);
     void this.refreshCoordinates();
     this.stopWatchingConnection = this.options.services.network.watchConnection((isConnected) => {
       if (isConnected) {
@@ -61,6 +71,7 @@ export class Workspace {
 
   reconnect(): void {
     this.socket.connect();
+    void this.photoQueue.requestUpload();
     void this.scheduler.requestSync();
   }
 
@@ -99,16 +110,19 @@ export class Workspace {
     this.stopWatchingConnection?.();
     this.socket.disconnect();
     this.scheduler.stop();
+    this.photoQueue.stop();
   }
 
-  /** Removes the business's rows from the device. Unsynced writes stay for this member. */
+  /** Removes the business's rows and viewed photos. Unsynced writes and photos stay for this member. */
   async close(): Promise<void> {
     this.stopSyncing();
     await this.engine.closeAndRemoveReplica();
+    await this.options.services.photoFiles.clearCache().catch(logPhotoCleanupError);
   }
 
   /** For a removed member, whose unsynced writes the engine has already handed over. */
   async removeMemberData(): Promise<void> {
+    await this.photoQueue.discardPhotos(() => true).catch(logPhotoCleanupError);
     await removeValuesWithPrefix(
       this.options.services.storage,
       getMemberPrefix(this.options.memberId),

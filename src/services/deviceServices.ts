@@ -59,11 +59,14 @@ export type PhotoSource = 'camera' | 'library';
 export interface PhotoFiles {
   /** Returns the temporary URIs of downsized JPEGs, or none if the user cancels. */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<string[]>;
-  /** Copies a picked photo to where it survives a restart. */
+  /** Moves a picked photo to where it survives a restart. */
   storePhoto: (photoId: string, temporaryUri: string) => Promise<void>;
   getPhotoUri: (photoId: string) => Promise<string>;
-  readPhoto: (photoId: string) => Promise<Blob>;
+  /** Resolves to null if the file is gone. */
+  readPhoto: (photoId: string) => Promise<Blob | null>;
   deletePhoto: (photoId: string) => Promise<void>;
+  /** Removes the cached copies of photos that were viewed from the server. */
+  clearCache: () => Promise<void>;
 }
 
 export interface DeviceServices {

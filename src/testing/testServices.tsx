@@ -97,6 +97,7 @@ export function createTestDevice(options: TestDeviceOptions = {}) {
       getPhotoUri: async (photoId) => `file:/photos/${photoId}.jpg`,
       readPhoto: async () => new Blob(['photo']),
       deletePhoto: jest.fn(async () => undefined),
+      clearCache: jest.fn(async () => undefined),
     },
     sharePdf: jest.fn(async (_html: string, _fileName: string) => undefined),
     playHaptic: jest.fn(),

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -25,6 +26,9 @@ async function downsizePhoto({
   }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The decoded bitmaps are native memory, which the garbage collector would free too late.
+  image.release();
+  context.release();
   return saved.uri;
 }
 
@@ -44,12 +48,20 @@ async function pickPhotos(source: PhotoSource, maxCount: number): Promise<string
 
 export const photoFiles: PhotoFiles = {
   pickPhotos,
-  storePhoto: (photoId, temporaryUri) => new File(temporaryUri).copy(getPhotoFile(photoId)),
+  storePhoto: (photoId, temporaryUri) => new File(temporaryUri).move(getPhotoFile(photoId)),
   getPhotoUri: (photoId) => Promise.resolve(getPhotoFile(photoId).uri),
-  readPhoto: (photoId) => Promise.resolve(getPhotoFile(photoId)),
+  // expo/fetch reads a multipart file through its `name`, `type` and `bytes()`, and has no support
+  // for React Native's `{ uri }` parts. It would report a missing file as a network failure.
+  readPhoto: (photoId) => {
+    const file = getPhotoFile(photoId);
+    return Promise.resolve(file.exists ? file : null);
+  },
   deletePhoto: (photoId) => {
     const file = getPhotoFile(photoId);
     if (file.exists) file.delete();
     return Promise.resolve();
+  },
+  clearCache: async () => {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
