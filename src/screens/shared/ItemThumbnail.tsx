@@ -4,16 +4,22 @@ import { TintedTile } from '@/components/IconTile';
 import { JewelleryIcon } from '@/components/JewelleryIcon';
 import type { Item } from '@/domain/types';
 
-const THUMBNAIL_SIZE = 46;
+import { ItemPhoto } from './ItemPhoto';
 
-export function ItemThumbnail({
-  item,
-}: {
+const DRAWING_RATIO = 0.56;
+
+interface ItemThumbnailProps {
   item: Pick<Item, 'category' | 'photoIds'>;
-}): ReactElement {
+  size?: number;
+}
+
+/** The item's first photo, over the drawing that shows until the photo has loaded. */
+export function ItemThumbnail({ item, size = 46 }: ItemThumbnailProps): ReactElement {
+  const [photoId] = item.photoIds;
   return (
-    <TintedTile tone="gold" size={THUMBNAIL_SIZE}>
-      <JewelleryIcon category={item.category} size={26} />
+    <TintedTile tone="gold" size={size}>
+      <JewelleryIcon category={item.category} size={Math.round(size * DRAWING_RATIO)} />
+      {photoId !== undefined && <ItemPhoto photoId={photoId} size="thumbnail" />}
     </TintedTile>
   );
 }

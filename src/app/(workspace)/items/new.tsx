@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { AddItemScreen } from '@/screens/items/ItemFormScreen';
+
+export default withPermission('manageStock', AddItemScreen);
