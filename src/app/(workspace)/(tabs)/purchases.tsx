@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { PurchasesScreen } from '@/screens/purchases/PurchasesScreen';
+
+export default withPermission('manageStock', PurchasesScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { HoldingScreen } from '@/screens/insights/HoldingScreen';
+
+export default withPermission('administer', HoldingScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { InsightsScreen } from '@/screens/insights/InsightsScreen';
+
+export default withPermission('administer', InsightsScreen);

@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { OrderScreen } from '@/screens/purchases/OrderScreen';
+
+export default withPermission('manageStock', OrderScreen);

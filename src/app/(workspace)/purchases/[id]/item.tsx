@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { ReceiptItemScreen } from '@/screens/purchases/ReceiptItemScreen';
+
+export default withPermission('manageStock', ReceiptItemScreen);

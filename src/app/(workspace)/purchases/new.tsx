@@ -1,0 +1,4 @@
+import { withPermission } from '@/components/withPermission';
+import { NewOrderScreen } from '@/screens/purchases/NewOrderScreen';
+
+export default withPermission('manageStock', NewOrderScreen);
