@@ -41,7 +41,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
         {label ? (
           <HStack>
             <VStack fill>
-              <Text variant="label" numberOfLines={1}>
+              <Text variant="label" numberOfLines={isRoot ? 2 : 1}>
                 {label}
               </Text>
             </VStack>
