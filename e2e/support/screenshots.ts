@@ -48,4 +48,6 @@ export async function captureScreen(page: Page, name: string) {
   }
   await page.evaluate(scaleText, 1);
   await page.setViewportSize(PHONE_VIEWPORT);
+  // FlashList throws if a row's layout event arrives after the next step has removed that row.
+  await page.waitForTimeout(RENDER_DELAY_MS);
 }
