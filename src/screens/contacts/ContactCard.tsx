@@ -53,8 +53,8 @@ export function ContactCard({ contact, onEdit }: ContactCardProps): ReactElement
       )}
       {email !== null && (
         <Row
-          title={email}
-          subtitle="Tap to write"
+          title="Send an e-mail"
+          subtitle={email}
           leading={<IconTile icon={Mail} />}
           onPress={() => composeMail(email)}
         />

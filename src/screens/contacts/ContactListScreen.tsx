@@ -97,6 +97,7 @@ export function ContactListScreen({ kind }: { kind: ContactKind }): ReactElement
           </>
         )
       }
+      scrollResetKey={`${isBalanceFilterOn} ${query}`}
       rows={rows}
       renderRow={(contact) => (
         <ContactRow

@@ -3,11 +3,14 @@ import { type ReactElement, useMemo } from 'react';
 
 import { Stat } from '@/components/Figures';
 import { MissingRowScreen } from '@/components/History';
+import { parseDate } from '@/domain/dates';
 import { summarizeNames } from '@/domain/labels';
 import { calculateBalanceDue, isStandingInvoice } from '@/domain/sales';
+import type { Sale } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHistory } from '@/hooks/useHistory';
 import { useRow, useTable } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
 
 import { ContactDetailScreen, sortNewestFirst } from '../contacts/ContactDetailScreen';
 import { CUSTOMER_KIND } from '../contacts/contactKinds';
@@ -16,6 +19,7 @@ import { SaleRow } from '../shared/SaleRow';
 export function CustomerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const formatter = useFormatter();
+  const today = useToday();
   const customer = useRow('customers', id);
   const sales = useTable('sales');
   const recentSales = useMemo(
@@ -24,6 +28,11 @@ export function CustomerScreen(): ReactElement {
   );
   const history = useHistory('sales', { customerId: id }, recentSales);
   if (!customer) return <MissingRowScreen noun="Customer" />;
+
+  function formatSaleDate({ businessDate }: Sale, earlierYearTemplate: string): string {
+    const isThisYear = parseDate(businessDate).isSame(parseDate(today), 'year');
+    return formatter.formatDate(businessDate, isThisYear ? 'D\u00a0MMM' : earlierYearTemplate);
+  }
 
   const unpaidCount = recentSales.filter((sale) => calculateBalanceDue(sale).gt(0)).length;
   const lastInvoice = history.rows.find(isStandingInvoice);
@@ -40,8 +49,8 @@ export function CustomerScreen(): ReactElement {
             color={unpaidCount > 0 ? 'negative' : 'text'}
           />
           <Stat
-            label="Last bought"
-            value={lastInvoice ? formatter.formatDate(lastInvoice.businessDate, 'D MMM YY') : '—'}
+            label="Last sale"
+            value={lastInvoice ? formatSaleDate(lastInvoice, 'MMM YYYY') : '—'}
           />
         </>
       }
@@ -51,7 +60,7 @@ export function CustomerScreen(): ReactElement {
         <SaleRow
           sale={sale}
           title={summarizeNames(sale.lines.map((line) => line.name))}
-          subtitle={`${sale.number ?? 'Number pending'} · ${formatter.formatDate(sale.businessDate, 'D\u00a0MMM\u00a0YY')}`}
+          subtitle={`${sale.number ?? 'Number pending'} · ${formatSaleDate(sale, 'D\u00a0MMM\u00a0YYYY')}`}
         />
       )}
       mainAction={{ label: 'New sale', onPress: () => router.push(`/sales/new?customerId=${id}`) }}

@@ -29,14 +29,20 @@ import {
   REVIEW_KINDS,
 } from './reviewKinds';
 
-function InvoiceLink({ saleId }: { saleId: string }): ReactElement {
+interface InvoiceLinkProps {
+  saleId: string;
+  /** An invoice with no buyer is otherwise a walk-in sale. */
+  isBuyerUnknown: boolean;
+}
+
+function InvoiceLink({ saleId, isBuyerUnknown }: InvoiceLinkProps): ReactElement {
   const invoice = useRow('sales', saleId);
   if (!invoice) return <Row title="Open invoice" onPress={() => router.push(`/sales/${saleId}`)} />;
   return (
     <SaleRow
       sale={invoice}
-      title={invoice.number ?? 'Invoice'}
-      subtitle={invoice.buyer || !invoice.needsReview ? getBuyerName(invoice) : 'No customer'}
+      title={isBuyerUnknown && !invoice.buyer ? 'No customer' : getBuyerName(invoice)}
+      subtitle={invoice.number ?? undefined}
       leading={null}
       detail={<SaleStatusBadge sale={invoice} />}
     />
@@ -130,7 +136,7 @@ export function ReviewCaseRow({
       </VStack>
       <RowGroup>
         {saleId ? (
-          <InvoiceLink saleId={saleId} />
+          <InvoiceLink saleId={saleId} isBuyerUnknown={kind === 'customer_unknown'} />
         ) : (
           <ContentLink mutationJson={mutationJson} onPress={onOpenContent} />
         )}

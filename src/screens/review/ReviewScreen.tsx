@@ -76,6 +76,7 @@ export function ReviewScreen(): ReactElement {
             />
           </ChipRow>
         }
+        scrollResetKey={String(isSettledShown)}
         rows={isSettledShown ? settledCases : openCases}
         renderRow={(reviewCase) => (
           <ReviewCaseRow
