@@ -142,7 +142,7 @@ export function InventoryScreen(): ReactElement {
           <PhotoUploadBanner />
           {items.length > 0 && (
             <HStack justify="space-between" wrap accessible>
-              <Text variant="caption">{formatter.formatCount(items.length, 'piece')}</Text>
+              <Text variant="caption">{`${formatter.formatCount(items.length, 'piece')} shown`}</Text>
               <Text variant="caption">
                 {`${formatter.formatWeight(convertToGrams(grossMilligrams))} gross`}
               </Text>

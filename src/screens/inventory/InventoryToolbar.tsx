@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -114,9 +113,9 @@ export function InventoryToolbar({ criteria, onChange }: InventoryToolbarProps):
         }}
         accessory={
           <IconButton
-            icon={isScanning ? X : ScanBarcode}
+            icon={ScanBarcode}
             label={isScanning ? 'Stop scanning' : 'Scan'}
-            variant="plain"
+            variant={isScanning ? 'primary' : 'plain'}
             color="accent"
             onPress={() => {
               Keyboard.dismiss();

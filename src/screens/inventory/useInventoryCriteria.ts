@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useActiveBranches, useCurrentBranch } from '@/hooks/useReplica';
 
@@ -12,32 +12,33 @@ export interface InventoryCriteria {
   filters: InventoryFilters;
 }
 
-/** Starts at the current branch. A switch of branch, or a link's parameters, replace the criteria. */
+interface Selection {
+  criteria: InventoryCriteria;
+  /** The selection lapses when the device switches to another branch. */
+  defaultBranchId: string | null;
+}
+
+/** A link's parameters apply first, then the user's selection, then the current branch. */
 export function useInventoryCriteria(): [InventoryCriteria, (criteria: InventoryCriteria) => void] {
   const { category, branchId } = useLocalSearchParams<LinkParameters>();
   const navigation = useNavigation<{ setParams: (parameters: LinkParameters) => void }>();
   const [currentBranch] = useCurrentBranch();
   const defaultBranchId = useActiveBranches().length > 1 ? currentBranch.id : null;
-  const linkKey = category || branchId ? `${category}/${branchId}` : null;
-  const initialCriteria = {
-    query: '',
-    filters: { ...NO_FILTERS, category: category || null, branchId: branchId || defaultBranchId },
-  };
-  const [criteria, setCriteria] = useState<InventoryCriteria>(initialCriteria);
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const hasLink = Boolean(category || branchId);
 
-  // The tab stays mounted, so later links and branch switches arrive as changed inputs.
-  const [applied, setApplied] = useState({ linkKey, defaultBranchId });
-  if (applied.linkKey !== linkKey || applied.defaultBranchId !== defaultBranchId) {
-    setApplied({ linkKey, defaultBranchId });
-    if (linkKey !== null || applied.defaultBranchId !== defaultBranchId) {
-      setCriteria(initialCriteria);
-    }
+  const criteria = useMemo(() => {
+    if (!hasLink && selection?.defaultBranchId === defaultBranchId) return selection.criteria;
+    return {
+      query: '',
+      filters: { ...NO_FILTERS, category: category || null, branchId: branchId || defaultBranchId },
+    };
+  }, [hasLink, selection, category, branchId, defaultBranchId]);
+
+  function selectCriteria(selectedCriteria: InventoryCriteria): void {
+    setSelection({ criteria: selectedCriteria, defaultBranchId });
+    if (hasLink) navigation.setParams({ category: undefined, branchId: undefined });
   }
 
-  // Clearing the parameters lets the same link apply again after the user changes a filter.
-  useEffect(() => {
-    if (linkKey !== null) navigation.setParams({ category: undefined, branchId: undefined });
-  }, [linkKey, navigation]);
-
-  return [criteria, setCriteria];
+  return [criteria, selectCriteria];
 }

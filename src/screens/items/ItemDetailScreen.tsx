@@ -16,6 +16,7 @@ import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { HStack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { getShortReference } from '@/domain/ids';
 import { getBranchName } from '@/domain/replica';
 import type { Item } from '@/domain/types';
@@ -29,6 +30,9 @@ import { ItemPriceCard } from './ItemPriceCard';
 import { PhotoUploadBanner } from './PhotoUploadBanner';
 import { type StatusChange, StatusChangeSheet } from './StatusChangeSheet';
 import { useItemActions } from './useItemActions';
+
+/** The header may cut a longer name short, so Details repeats it in full. */
+const HEADER_NAME_LENGTH = 28;
 
 /** Names the document or the transfer that holds the item. */
 function HolderBanner({ item }: { item: Item }): ReactElement | null {
@@ -80,6 +84,7 @@ function ItemFacts({ item }: { item: Item }): ReactElement {
   return (
     <Section title="Details">
       <Card>
+        {item.name.length > HEADER_NAME_LENGTH && <Text variant="title">{item.name}</Text>}
         <AmountLine label="SKU" value={item.sku} />
         {item.barcode !== null && <AmountLine label="Barcode" value={item.barcode} />}
         <AmountLine label="Acquired" value={formatter.formatDate(item.acquiredOn)} />

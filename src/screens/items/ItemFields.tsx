@@ -46,7 +46,7 @@ function CategoryField({ form }: { form: ItemForm }): ReactElement {
         name="category"
         label="New category"
         kind="name"
-        placeholder="Nose pins"
+        placeholder="e.g. Nose pins"
         autoFocus={form.getValues('category') === ''}
         accessory={
           <IconButton
@@ -153,7 +153,7 @@ export function ItemFields({ form }: { form: ItemForm }): ReactElement {
   return (
     <>
       <Card>
-        <TextField control={control} name="name" label="Name" placeholder="Lotus ring" />
+        <TextField control={control} name="name" label="Name" placeholder="e.g. Lotus ring" />
         <CategoryField form={form} />
         <AlloyFields control={control} metalName="metal" purityName="purity" />
       </Card>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Divider, MainCard } from '@/components/Card';
-import { AmountLine, LeadAmount, Stat } from '@/components/Figures';
+import { AmountLine, LeadAmount } from '@/components/Figures';
 import { HStack, VStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { RADII } from '@/constants/theme';
@@ -46,7 +46,7 @@ function PriceBar({ price }: { price: ItemPrice }): ReactElement {
 function PriceBreakdown({ item, price }: { item: Item; price: ItemPrice }): ReactElement {
   const formatter = useFormatter();
   const makingLabelByMode = {
-    per_gram: `Making · ${formatter.formatRate(item.makingValue)} per g`,
+    per_gram: `Making · ${formatter.formatRate(item.makingValue)}\u00a0per\u00a0g`,
     percent: `Making · ${formatter.formatPercent(item.makingValue)}`,
     flat: 'Making · flat',
   };
@@ -76,6 +76,11 @@ export function ItemPriceCard({ item }: { item: Item }): ReactElement {
   const formatter = useFormatter();
   const canSetRates = usePermission('administer');
   const price = calculateItemPrice(item, useTodayRates(), formatter.currencyScale);
+  const weights = [
+    { label: 'Gross', grams: item.grossWt },
+    { label: 'Stones', grams: item.stoneWt },
+    { label: 'Net', grams: calculateNetWeight(item) },
+  ];
   return (
     <MainCard>
       <VStack gap={price instanceof RuleError ? 10 : 2}>
@@ -91,10 +96,13 @@ export function ItemPriceCard({ item }: { item: Item }): ReactElement {
         )}
       </VStack>
       <Divider />
-      <HStack>
-        <Stat label="Gross" value={formatter.formatWeight(item.grossWt)} />
-        <Stat label="Stones" value={formatter.formatWeight(item.stoneWt)} />
-        <Stat label="Net" value={formatter.formatWeight(calculateNetWeight(item))} />
+      <HStack wrap>
+        {weights.map(({ label, grams }) => (
+          <VStack key={label} gap={0} accessible style={styles.weight}>
+            <Text variant="figure">{formatter.formatWeight(grams)}</Text>
+            <Text variant="caption">{label}</Text>
+          </VStack>
+        ))}
       </HStack>
     </MainCard>
   );
@@ -102,5 +110,7 @@ export function ItemPriceCard({ item }: { item: Item }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { borderRadius: RADII.round, overflow: 'hidden', marginBottom: 2 },
+  // Unlike `Stat`, a column is as wide as its figure, so large text never splits a weight.
+  weight: { flexGrow: 1 },
   barPart: { height: 8, minWidth: 3 },
 });

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { Section } from '@/components/Card';
 import { Icon, type IconGlyph } from '@/components/Icon';
 import { CameraDeniedPrompt } from '@/components/ScannerPanel';
@@ -88,11 +87,6 @@ export function PhotoFields({ form }: { form: ItemForm }): ReactElement {
           {photoIds.map((photoId, index) => (
             <View key={photoId}>
               <ItemThumbnail item={{ category, photoIds: [photoId] }} size={TILE_SIZE} />
-              {index === 0 && photoIds.length > 1 && (
-                <View style={[styles.cover, { backgroundColor: colors.card }]}>
-                  <Badge label="Cover" tone="gold" />
-                </View>
-              )}
               <Touchable
                 aria-label={`Remove photo ${index + 1}`}
                 onPress={() => updatePhotoIds((ids) => ids.filter((id) => id !== photoId))}
@@ -143,7 +137,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   sourceLabel: { flexShrink: 1 },
-  cover: { position: 'absolute', bottom: 4, alignSelf: 'center', borderRadius: RADII.round },
   remove: {
     position: 'absolute',
     top: 0,

@@ -50,7 +50,7 @@ export function StoneFields({ form }: { form: ItemForm }): ReactElement {
             name={`stones.${index}.type`}
             label={`Stone ${index + 1}`}
             kind="name"
-            placeholder="Diamond, ruby, pearl"
+            placeholder="e.g. Diamond"
             accessory={
               <IconButton
                 icon={Trash}
