@@ -49,7 +49,7 @@ const PREREQUISITES: Partial<Record<GeneratedType, GeneratedType[]>> = {
 };
 
 const server = new ServerProcess();
-const random = Random.createFromSeed(Number(process.env.SIMULATION_SEED ?? 1));
+const random = new Random(Number(process.env.SIMULATION_SEED ?? 1));
 let client: SimulatedClient;
 
 /** Drops server-assigned fields, and writes equal decimals and sets of ids alike. */

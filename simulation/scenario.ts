@@ -55,7 +55,7 @@ export class Scenario {
     private readonly server: ServerProcess,
     private readonly seed: number,
   ) {
-    this.random = Random.createFromSeed(seed);
+    this.random = new Random(seed);
   }
 
   async setUpBusiness() {

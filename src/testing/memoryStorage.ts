@@ -8,6 +8,26 @@ export class MemoryStorage implements KeyValueStorage {
   /** Runs before each key is written or removed. Throw from it to inject a fault. */
   beforeChange: (operation: 'write' | 'remove', key: string) => void = () => undefined;
 
+  /** Every later write fails, and removals still succeed. */
+  fillDisk() {
+    this.beforeChange = (operation) => {
+      if (operation === 'write') throw new Error('the disk is full');
+    };
+  }
+
+  /** As if the process died: after `changeCount` more changes, none reaches the disk. */
+  crashAfter(changeCount: number) {
+    let remainingCount = changeCount;
+    this.beforeChange = () => {
+      if (remainingCount === 0) throw new Error('the process has crashed');
+      remainingCount -= 1;
+    };
+  }
+
+  clearFaults() {
+    this.beforeChange = () => undefined;
+  }
+
   listKeys = async () => [...this.values.keys()];
 
   readValues = async (keys: readonly string[]) =>

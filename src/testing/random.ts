@@ -3,19 +3,17 @@ import { createHash } from 'node:crypto';
 import { RuleError } from '@/domain/errors';
 import type { Table } from '@/domain/table';
 
-/** Repeatable choices, drawn from a seed or from fast-check. */
+/** Repeatable choices and ids. */
 export class Random {
+  private drawCount = 0;
   private idCount = 0;
 
-  /** `drawIndex(count)` returns an integer from 0 to `count - 1`. */
-  constructor(private readonly drawIndex: (count: number) => number) {}
+  constructor(private seed: number) {}
 
-  static createFromSeed(seed: number) {
-    let drawCount = 0;
-    return new Random((count) => {
-      drawCount += 1;
-      return createHash('sha256').update(`${seed}/${drawCount}`).digest().readUInt32BE() % count;
-    });
+  private drawIndex(count: number) {
+    this.drawCount += 1;
+    const digest = createHash('sha256').update(`${this.seed}/${this.drawCount}`).digest();
+    return digest.readUInt32BE() % count;
   }
 
   drawInteger(minimum: number, maximum: number) {
