@@ -3,10 +3,11 @@
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from finegram.businesses.models import Branch, Business, Member
@@ -16,6 +17,14 @@ from finegram.core.models import Deletable, SyncedModel, TenantModel
 
 Tenant = TypeVar("Tenant", bound=TenantModel)
 Synced = TypeVar("Synced", bound=SyncedModel)
+
+
+@cache
+def build_row_lookup(model: type[TenantModel]) -> Select[Any]:
+    """Reused, because `Session.get` builds and hashes its statement again on every call."""
+    return select(model).where(
+        model.business_id == bindparam("business_id"), model.id == bindparam("id")
+    )
 
 
 @dataclass
@@ -66,7 +75,9 @@ class WriteContext:
 
     def find_row(self, model: type[Tenant], row_id: UUID) -> Tenant | None:
         """Return the row even if it is deleted."""
-        return self.session.get(model, (self.business.id, row_id))
+        parameters = {"business_id": self.business.id, "id": row_id}
+        row: Tenant | None = self.session.scalar(build_row_lookup(model), parameters)
+        return row
 
     def require_row(self, model: type[Synced], row_id: UUID) -> Synced:
         row = self.find_row(model, row_id)

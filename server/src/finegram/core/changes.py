@@ -8,22 +8,33 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import event, text
+from pydantic_core import to_json
+from sqlalchemy import bindparam, event, select, text
 from sqlalchemy.orm import Session
 
 from finegram.core.models import Deletable, SyncedModel, SyncState
+from finegram.core.schemas import SyncedRow
+
+LOCK_SYNC_STATE = (
+    select(SyncState)
+    .where(SyncState.business_id == bindparam("business_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 # A textual statement, because SQLAlchemy recompiles `on_conflict_do_update` on every execution.
 UPSERT_DOCUMENTS = text("""
     INSERT INTO sync_documents (business_id, id, collection, version, closed_at, document)
-    VALUES (:business_id, :id, :collection, :version, :closed_at, CAST(:document AS jsonb))
+    SELECT :business_id, id, collection, version, closed_at, document
+    FROM jsonb_to_recordset(CAST(:records AS jsonb))
+        AS records (id uuid, collection text, version bigint, closed_at timestamptz, document jsonb)
     ON CONFLICT (business_id, id, collection) DO UPDATE
     SET version = excluded.version, closed_at = excluded.closed_at, document = excluded.document
 """)
 
 
 def lock_business(session: Session, business_id: UUID) -> SyncState:
-    return session.get_one(SyncState, business_id, with_for_update=True, populate_existing=True)
+    return session.scalars(LOCK_SYNC_STATE, {"business_id": business_id}).one()
 
 
 @event.listens_for(Session, "before_flush")
@@ -47,28 +58,28 @@ def publish_changes(session: Session, state: SyncState) -> None:
 
 
 def publish_rows(session: Session, state: SyncState, rows: Iterable[SyncedModel]) -> None:
-    parameters = [
-        build_document_parameters(row, version)
+    records = [
+        build_document_record(row, version)
         for version, row in enumerate(rows, start=state.version + 1)
     ]
-    if parameters:
-        session.execute(UPSERT_DOCUMENTS, parameters)
-        state.version += len(parameters)
+    if records:
+        parameters = {"business_id": state.business_id, "records": to_json(records).decode()}
+        session.connection().execute(UPSERT_DOCUMENTS, parameters)
+        state.version += len(records)
 
 
-def build_document_parameters(row: SyncedModel, version: int) -> dict[str, object]:
+def build_document_record(row: SyncedModel, version: int) -> dict[str, object]:
     is_deleted = isinstance(row, Deletable) and row.deleted_at is not None
     return {
-        "business_id": row.business_id,
         "id": row.id,
         "collection": row.get_collection(),
         "version": version,
         "closed_at": getattr(row, "closed_at", None),
-        "document": None if is_deleted else serialize_row(row, version),
+        "document": None if is_deleted else build_wire_row(row, version),
     }
 
 
-def serialize_row(row: SyncedModel, version: int) -> str:
+def build_wire_row(row: SyncedModel, version: int) -> SyncedRow:
     wire_row = row.row_schema.model_validate(row, by_alias=False, by_name=True)
     wire_row.version = version
-    return wire_row.model_dump_json()
+    return wire_row

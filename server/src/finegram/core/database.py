@@ -18,6 +18,9 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_size=10,
         pool_timeout=10,
         hide_parameters=True,
+        # psycopg prepares a one-row INSERT once, but parses a long multi-row one on every use.
+        # Rows are still sent in one batch, provided that each has its id before the flush.
+        use_insertmanyvalues=False,
         connect_args={
             "connect_timeout": 5,
             "options": f"-c lock_timeout={settings.lock_timeout_ms} -c timezone=UTC",

@@ -14,5 +14,5 @@ ADVANCE_SERIES = text("""
 
 def allocate_number(session: Session, business_id: UUID, prefix: str, width: int = 6) -> str:
     parameters = {"business_id": business_id, "prefix": prefix}
-    number: int = session.execute(ADVANCE_SERIES, parameters).scalar_one()
+    number: int = session.connection().execute(ADVANCE_SERIES, parameters).scalar_one()
     return f"{prefix}{number:0{width}d}"

@@ -17,6 +17,7 @@ class MetalRate(SyncedModel, Closable):
     __table_args__ = (
         build_foreign_key("set_by", "members"),
         Index(None, "business_id", "date"),
+        Index(None, "business_id", "effective_at", "id"),
         CheckConstraint("rate_per_gram > 0", "positive_rate"),
     )
     collection = "metalRates"

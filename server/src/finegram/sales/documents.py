@@ -1,7 +1,7 @@
 """What orders and invoices share. A sale copies all that it prints, so no later edit changes it."""
 
 from dataclasses import asdict
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from finegram.businesses.context import WriteContext
 from finegram.businesses.models import Branch, Business
@@ -30,7 +30,7 @@ def build_sale(context: WriteContext, payload: SaleInput, kind: SaleKind) -> Sal
         "value": str(totals.exchange_value),
     }
     lines = [
-        SaleLine(**(line.model_dump() | asdict(amounts)), sequence=index + 1)
+        SaleLine(**(line.model_dump() | asdict(amounts)), id=uuid4(), sequence=index + 1)
         for index, (line, amounts) in enumerate(zip(payload.lines, totals.lines, strict=True))
     ]
     return Sale(

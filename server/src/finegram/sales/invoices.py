@@ -18,7 +18,7 @@ from finegram.sales.models import Sale
 from finegram.sales.orders import close_order
 from finegram.sales.payments import add_payment
 from finegram.sales.schemas import PostInvoice, VoidInvoice
-from finegram.stock.items import load_items
+from finegram.stock.items import load_held_items, load_items
 from finegram.stock.ledger import describe_item_state, move_item
 from finegram.stock.models import Item
 from finegram.stock.transitions import is_transition_allowed
@@ -48,7 +48,7 @@ def find_order(context: WriteContext, order_id: UUID | None) -> Sale | None:
 
 
 def post_invoice(context: WriteContext, payload: PostInvoice) -> None:
-    items = load_items(context, Item.id.in_([line.item_id for line in payload.lines]))
+    items = load_items(context, [line.item_id for line in payload.lines])
     customer = context.find_row(Customer, payload.customer_id) if payload.customer_id else None
     order = find_order(context, payload.order_id)
     price_discrepancy = find_price_discrepancy(context, payload, items)
@@ -88,7 +88,7 @@ def void_invoice(context: WriteContext, payload: VoidInvoice) -> None:
         if refund.amount > invoice.total:
             raise DomainError("refund_exceeds_total", "The refund is more than the invoice total.")
         add_payment(context, invoice, refund.id, refund.method, -refund.amount)
-    for item in load_items(context, Item.holder_id == invoice.id).values():
+    for item in load_held_items(context, invoice.id):
         move_item(context, item, "void", document=invoice.reference, note=payload.reason)
     if invoice.exchange is not None:
         return_exchange(context, invoice)

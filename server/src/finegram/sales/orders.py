@@ -6,9 +6,8 @@ from finegram.customers.models import Customer
 from finegram.sales.documents import assign_customer, build_sale, require_sale
 from finegram.sales.models import Sale
 from finegram.sales.schemas import CancelOrder, SaveOrder
-from finegram.stock.items import load_items, require_items
+from finegram.stock.items import load_held_items, require_items
 from finegram.stock.ledger import build_unavailable_error, move_item
-from finegram.stock.models import Item
 
 
 def save_order(context: WriteContext, payload: SaveOrder) -> None:
@@ -26,7 +25,7 @@ def save_order(context: WriteContext, payload: SaveOrder) -> None:
 
 def close_order(context: WriteContext, order: Sale, invoice: Sale | None) -> None:
     """Release the items that the order still holds. Without an invoice the order is void."""
-    for item in load_items(context, Item.holder_id == order.id).values():
+    for item in load_held_items(context, order.id):
         move_item(context, item, "release", document=order.reference)
     order.status = "posted" if invoice else "void"
     order.invoice_id = invoice.id if invoice else None

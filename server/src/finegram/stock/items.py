@@ -1,13 +1,12 @@
 """Item records. SKUs and barcodes are unique among a business's items that are not deleted."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import bindparam, select
 
 from finegram.businesses.context import WriteContext
 from finegram.core.errors import DomainError, NotFoundError
@@ -19,6 +18,10 @@ from finegram.stock.models import Item
 
 WEIGHED_FIELDS = ("metal", "purity", "gross_wt", "stone_wt")
 
+SELECT_ITEMS = select(Item).where(Item.business_id == bindparam("business_id"))
+SELECT_ITEMS_BY_ID = SELECT_ITEMS.where(Item.id.in_(bindparam("item_ids")))
+SELECT_ITEMS_BY_HOLDER = SELECT_ITEMS.where(Item.holder_id == bindparam("holder_id"))
+
 
 def normalize_barcode(barcode: str) -> str:
     """A 12-digit UPC-A equals its 13-digit EAN form, which iOS scanners report."""
@@ -29,40 +32,47 @@ def normalize_sku(sku: str) -> str:
     return sku.lower()
 
 
-def load_items(context: WriteContext, condition: ColumnElement[bool]) -> dict[UUID, Item]:
-    statement = context.select_rows(Item, condition).options(joinedload(Item.movements))
-    return {item.id: item for item in context.session.scalars(statement).unique()}
+def load_items(context: WriteContext, item_ids: Collection[UUID]) -> dict[UUID, Item]:
+    parameters = {"business_id": context.business.id, "item_ids": list(item_ids)}
+    items = context.session.scalars(SELECT_ITEMS_BY_ID, parameters).unique()
+    return {item.id: item for item in items}
+
+
+def load_held_items(context: WriteContext, holder_id: UUID) -> Sequence[Item]:
+    parameters = {"business_id": context.business.id, "holder_id": holder_id}
+    return context.session.scalars(SELECT_ITEMS_BY_HOLDER, parameters).unique().all()
 
 
 def require_items(context: WriteContext, item_ids: Collection[UUID]) -> list[Item]:
-    items = load_items(context, Item.id.in_(item_ids))
+    items = load_items(context, item_ids)
     if len(items) < len(item_ids):
         raise NotFoundError(Item.label)
     return [items[item_id] for item_id in item_ids]
 
 
-def build_code_columns(
+def require_unused_codes(
     context: WriteContext, item_id: UUID, sku: str, barcode: str | None
-) -> dict[str, str | None]:
-    """Return the lookup keys of `sku` and `barcode`, refusing one that another item has."""
-    sku_key = normalize_sku(sku)
-    barcode_key = normalize_barcode(barcode) if barcode else None
-    for label, code, column, key in (
-        ("SKU", sku, Item.sku_key, sku_key),
-        ("Barcode", barcode, Item.barcode_key, barcode_key),
+) -> None:
+    for label, code, column, normalize in (
+        ("SKU", sku, Item.sku_key, normalize_sku),
+        ("Barcode", barcode, Item.barcode_key, normalize_barcode),
     ):
-        owner_name = key and context.session.scalar(
+        owner_name = code and context.session.scalar(
             select(Item.name).where(
                 Item.business_id == context.business.id,
                 Item.deleted_at.is_(None),
                 Item.id != item_id,
-                column == key,
+                column == normalize(code),
             )
         )
         if owner_name:
             message = f"{label} {code} already belongs to {owner_name}."
             raise DomainError(f"duplicate_{label.lower()}", message)
-    return {"sku_key": sku_key, "barcode_key": barcode_key}
+
+
+def refresh_code_keys(item: Item) -> None:
+    item.sku_key = normalize_sku(item.sku)
+    item.barcode_key = normalize_barcode(item.barcode) if item.barcode else None
 
 
 def serialize_stones(context: WriteContext, stones: list[schemas.StoneInput]) -> list[JsonObject]:
@@ -70,6 +80,24 @@ def serialize_stones(context: WriteContext, stones: list[schemas.StoneInput]) ->
         {**stone.model_dump(mode="json"), "value": str(context.require_money(stone.value))}
         for stone in stones
     ]
+
+
+def build_item(
+    context: WriteContext, details: schemas.NewItem, cost: Decimal | None, acquired_on: date
+) -> Item:
+    """Return an item that has no branch or status until its first movement."""
+    item = Item(
+        **details.model_dump(include={"id", "barcode", *schemas.ItemDescription.model_fields}),
+        business_id=context.business.id,
+        stones=serialize_stones(context, details.stones),
+        photo_ids=[str(photo_id) for photo_id in details.photo_ids],
+        cost=cost,
+        acquired_on=acquired_on,
+        created_at=context.occurred_at,
+        movements=[],
+    )
+    refresh_code_keys(item)
+    return item
 
 
 def add_item(
@@ -80,17 +108,8 @@ def add_item(
     acquired_on: date,
     purchase_order: DocumentReference | None = None,
 ) -> None:
-    item = Item(
-        **details.model_dump(include={"id", "barcode", *schemas.ItemDescription.model_fields}),
-        **build_code_columns(context, details.id, details.sku, details.barcode),
-        business_id=context.business.id,
-        stones=serialize_stones(context, details.stones),
-        photo_ids=[str(photo_id) for photo_id in details.photo_ids],
-        cost=cost,
-        acquired_on=acquired_on,
-        created_at=context.occurred_at,
-        movements=[],
-    )
+    require_unused_codes(context, details.id, details.sku, details.barcode)
+    item = build_item(context, details, cost, acquired_on)
     move_item(
         context,
         item,
@@ -112,7 +131,7 @@ def update_item(context: WriteContext, payload: schemas.UpdateItem) -> None:
     if item.state in ("sold", "reserved", "deleted"):
         raise build_unavailable_error(context, item)
     changed_fields = payload.model_fields_set
-    code_columns = build_code_columns(
+    require_unused_codes(
         context,
         item.id,
         payload.sku if "sku" in changed_fields else item.sku,
@@ -127,8 +146,7 @@ def update_item(context: WriteContext, payload: schemas.UpdateItem) -> None:
     item.apply_update(payload, exclude=frozenset({"stones", "photo_ids"}))
     if item.stone_wt > item.gross_wt:
         raise DomainError("invalid_weight", "Stone weight can't be more than gross weight.")
-    for name, key in code_columns.items():
-        setattr(item, name, key)
+    refresh_code_keys(item)
     if "stones" in changed_fields:
         item.stones = serialize_stones(context, payload.stones)
     if "photo_ids" in changed_fields:

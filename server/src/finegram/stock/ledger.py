@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from finegram.businesses.context import WriteContext
 from finegram.businesses.models import Branch
@@ -50,6 +50,7 @@ def get_movement_columns(
 ) -> dict[str, Any]:
     return {
         **context.get_author_columns(),
+        "id": uuid4(),
         "ref_id": document.id if document else None,
         "ref_number": document.number if document else None,
         "note": note,

@@ -89,6 +89,7 @@ class Item(SyncedModel, ItemDescriptionColumns, Closable, Deletable):
         build_foreign_key("to_branch_id", "branches"),
         Index(None, "business_id", "sku_key", unique=True, postgresql_where=IS_NOT_DELETED),
         Index(None, "business_id", "barcode_key", unique=True, postgresql_where=IS_NOT_DELETED),
+        Index(None, "business_id", "created_at", "id"),
         Index(None, "business_id", "holder_id", postgresql_where=text("holder_id IS NOT NULL")),
         CheckConstraint("gross_wt > 0 AND stone_wt BETWEEN 0 AND gross_wt", "weights"),
     )
@@ -110,7 +111,9 @@ class Item(SyncedModel, ItemDescriptionColumns, Closable, Deletable):
     acquired_on: Mapped[date]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
-    movements: Mapped[list[StockMovement]] = relationship(order_by=StockMovement.sequence)
+    movements: Mapped[list[StockMovement]] = relationship(
+        order_by=StockMovement.sequence, lazy="joined"
+    )
 
     @property
     def net_wt(self) -> Decimal:

@@ -122,7 +122,7 @@ def list_items(
             | Item.sku.icontains(search, autoescape=True)
             | Item.name.icontains(search, autoescape=True)
         )
-    return reader.read_page(Item, Item.updated_at, conditions)
+    return reader.read_page(Item, Item.created_at, conditions)
 
 
 @router.get("/lot-movements", response_model=HistoryPage[stock_schemas.LotMovement])

@@ -9,7 +9,7 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from finegram.core.database import TRANSIENT_ERRORS, SessionFactory
 
@@ -17,6 +17,7 @@ logger = logging.getLogger(__name__)
 
 CHANNEL = "finegram_changes"
 RECONNECT_DELAY_SECONDS = 1
+SEND_NOTIFICATION = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 @dataclass(eq=False)
@@ -30,7 +31,7 @@ def notify_business(factory: SessionFactory, business_id: UUID, *, is_staff_chan
     payload = f"{business_id} {'staff' if is_staff_changed else 'rows'}"
     try:
         with factory.begin() as session:
-            session.execute(select(func.pg_notify(CHANNEL, payload)))
+            session.connection().execute(SEND_NOTIFICATION, {"payload": payload})
     except TRANSIENT_ERRORS:
         logger.warning("NOTIFY for business %s failed; its clients poll instead", business_id)
 

@@ -4,12 +4,13 @@ import logging
 from dataclasses import replace
 
 from psycopg.errors import UniqueViolation
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from finegram.auth.sessions import Principal
 from finegram.businesses.context import WriteContext
-from finegram.businesses.models import Business
+from finegram.businesses.models import Business, Member
 from finegram.core.changes import discard_changes, lock_business, publish_changes
 from finegram.core.clock import get_current_time
 from finegram.core.database import TRANSIENT_ERRORS
@@ -24,6 +25,18 @@ from finegram.sync.schemas import MutationResult, ResultStatus
 logger = logging.getLogger(__name__)
 
 Outcome = tuple[ResultStatus, str | None, str | None]
+
+# The member's role or status may have changed while the request waited for the business lock.
+RELOAD_BUSINESS_AND_MEMBER = (
+    select(Business, Member)
+    .join(Member, Member.business_id == Business.business_id)
+    .where(Business.business_id == bindparam("business_id"), Member.id == bindparam("member_id"))
+    .execution_options(populate_existing=True)
+)
+SELECT_RECORDS = select(MutationRecord).where(
+    MutationRecord.business_id == bindparam("business_id"),
+    MutationRecord.id.in_(bindparam("mutation_ids")),
+)
 
 
 def run_handler(context: WriteContext, state: SyncState, received: ReceivedMutation) -> None:
@@ -108,14 +121,15 @@ def push_mutations(
 ) -> list[MutationResult]:
     member = principal.member
     state = lock_business(session, member.business_id)
-    # The member's role or status may have changed while this request waited for the lock.
-    session.refresh(member)
-    business = session.get_one(Business, (member.business_id, member.business_id))
+    parameters = {
+        "business_id": member.business_id,
+        "member_id": member.id,
+        "mutation_ids": [received.id for received in mutations],
+    }
+    business = session.scalars(RELOAD_BUSINESS_AND_MEMBER, parameters).one()
     now = get_current_time()
     push_context = WriteContext(session, business, member, server_time=now, client_time=now)
-    is_repeated = MutationRecord.id.in_([received.id for received in mutations])
-    repeated_records = session.scalars(push_context.select_rows(MutationRecord, is_repeated))
-    records = {record.id: record for record in repeated_records}
+    records = {record.id: record for record in session.scalars(SELECT_RECORDS, parameters)}
 
     results = []
     for received in mutations:

@@ -273,6 +273,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_index(
+        op.f("ix_items_business_id_created_at_id"),
+        "items",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_items_business_id_holder_id"),
         "items",
         ["business_id", "holder_id"],
@@ -310,6 +316,12 @@ def upgrade() -> None:
         op.f("ix_metal_rates_business_id_date"),
         "metal_rates",
         ["business_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_metal_rates_business_id_effective_at_id"),
+        "metal_rates",
+        ["business_id", "effective_at", "id"],
         unique=False,
     )
     op.create_table(
