@@ -16,10 +16,10 @@ import { Scenario } from './scenario';
 import { ServerProcess } from './serverProcess';
 import { countEvent, formatEventCounts } from './statistics';
 
-const { SIMULATION_SEED, SIMULATION_SEED_COUNT = '5' } = process.env;
-const SEEDS = SIMULATION_SEED
-  ? [Number(SIMULATION_SEED)]
-  : Array.from({ length: Number(SIMULATION_SEED_COUNT) }, (_, index) => index + 1);
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 5);
+const SEEDS = process.env.SIMULATION_SEED
+  ? [Number(process.env.SIMULATION_SEED)]
+  : Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 
 const server = new ServerProcess();
 

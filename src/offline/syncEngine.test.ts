@@ -169,7 +169,9 @@ describe('a rejected write', () => {
   });
 
   test('is not stored again when it is dismissed just before the save', async () => {
-    const { engine, server, listOutboxKeys } = await createSyncedEngine();
+    const { engine, server, storage, listOutboxKeys } = await createSyncedEngine();
+    const { removeValues } = storage;
+    storage.removeValues = (keys) => removeValues(keys).then(() => new Promise(setImmediate));
     await engine.submitMutation('issue_lot', ISSUE_10_GRAMS);
     server.rejectionMessage = 'Test reason';
     const dismissal = new Promise((resolve) => {
