@@ -18,17 +18,17 @@ import { Touchable } from '@/components/Touchable';
 import { HEIGHTS, SPACING } from '@/constants/theme';
 import { sumGrossWeight } from '@/domain/counts';
 import { splitIntoIdBatches } from '@/domain/itemBatches';
-import { getBranchName } from '@/domain/replica';
+import { ITEM_STATUS_LABELS } from '@/domain/labels';
 import type { CountSession, Item, Schemas } from '@/domain/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRowLookup } from '@/hooks/useHistory';
 import { usePermission, useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { ItemRow } from '@/screens/shared/ItemRow';
+import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 import { confirmAction, showToast } from '@/stores/feedback';
 
-import { getScopeLabel, listMarkableItems } from './countResults';
+import { formatScopeLabel, listMarkableItems } from './countResults';
 import { CountSummaryCard } from './CountSummaryCard';
 import { ExtraRow, getExtraKey } from './ExtraRow';
 import { sortItemsBySku } from './openCount';
@@ -71,7 +71,7 @@ function CountResult({ count }: { count: CountSession }): ReactElement {
   const formatter = useFormatter();
   const items = useTable('items');
   const counts = useTable('countSessions');
-  const branchName = getBranchName(useTable('branches'), count.branchId);
+  const branches = useTable('branches');
   const isOwner = usePermission('administer');
   const [listName, setListName] = useState<ListName>(
     count.missingIds.length === 0 && count.extras.length > 0 ? 'unexpected' : 'missing',
@@ -132,10 +132,13 @@ function CountResult({ count }: { count: CountSession }): ReactElement {
       </Touchable>
     );
     return (
-      <ItemRow
+      <CompactItemRow
         item={item}
-        // "In stock" would contradict the list's name, so only another status is shown.
-        {...(item.status === 'in_stock' && { detail: undefined })}
+        caption={
+          item.status === 'in_stock'
+            ? undefined
+            : `Now ${ITEM_STATUS_LABELS[item.status].toLowerCase()}`
+        }
         accessory={checkbox}
         onPress={openItem}
       />
@@ -145,7 +148,7 @@ function CountResult({ count }: { count: CountSession }): ReactElement {
   return (
     <ListScreen
       title="Count result"
-      label={`${getScopeLabel(count.category)} · ${branchName}`}
+      label={formatScopeLabel(count, branches)}
       listHeader={
         <>
           <CountSummaryCard count={count} />

@@ -14,18 +14,18 @@ import { SPACING } from '@/constants/theme';
 import { listCountExtras } from '@/domain/counts';
 import { findItemByCode } from '@/domain/items';
 import { searchItems } from '@/domain/itemSearch';
-import { getBranchName } from '@/domain/replica';
 import type { Item, Schemas } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useLocalValue, useWorkspace } from '@/hooks/useWorkspace';
+import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 import { ItemRow } from '@/screens/shared/ItemRow';
 import { ItemSearchResults } from '@/screens/shared/ItemSearchResults';
 import { ScanBar } from '@/screens/shared/ScanBar';
 import { type ScanFeedback, ScanFeedbackBanner } from '@/screens/shared/ScanFeedbackBanner';
 
 import { CountProgressSummary } from './CountProgressSummary';
-import { getScopeLabel } from './countResults';
+import { formatScopeLabel } from './countResults';
 import { ExtraRow, getExtraKey } from './ExtraRow';
 import {
   buildCountInput,
@@ -144,7 +144,7 @@ export function CountScanScreen({ count }: { count: OpenCount }): ReactElement {
       );
     }
     return listName === 'counted' ? (
-      <ItemRow item={entry} detail={undefined} accessory={renderUndoButton(entry.id, entry.sku)} />
+      <CompactItemRow item={entry} accessory={renderUndoButton(entry.id, entry.sku)} />
     ) : (
       <ItemRow item={entry} onPress={() => router.push(`/items/${entry.id}`)} />
     );
@@ -153,7 +153,7 @@ export function CountScanScreen({ count }: { count: OpenCount }): ReactElement {
   return (
     <ListScreen
       title="Counting"
-      label={`${getScopeLabel(count.scope.category)} · ${getBranchName(branches, count.scope.branchId)}`}
+      label={formatScopeLabel(count.scope, branches)}
       actions={<IconButton icon={Trash2} label="Discard count" onPress={discardCount} />}
       toolbar={
         <>
@@ -185,6 +185,7 @@ export function CountScanScreen({ count }: { count: OpenCount }): ReactElement {
           </>
         )
       }
+      scrollResetKey={`${listName} ${query}`}
       rows={isSearching ? [] : entriesByList[listName]}
       renderRow={renderRow}
       emptyState={

@@ -19,12 +19,13 @@ import type { Formatter } from '@/domain/formatter';
 import { getBranchName, isPending } from '@/domain/replica';
 import type { CountSession } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasHistory } from '@/hooks/useHasHistory';
 import { useHistory } from '@/hooks/useHistory';
 import { useTable } from '@/hooks/useReplica';
 import { useLocalValue } from '@/hooks/useWorkspace';
 
 import { CountProgressSummary } from './CountProgressSummary';
-import { getScopeLabel } from './countResults';
+import { getCategoryLabel } from './countResults';
 import { calculateProgress, getExpectedStock, OPEN_COUNT, type OpenCount } from './openCount';
 
 function describeOutcome(count: CountSession, formatter: Formatter): BadgeProps & { tone: Tone } {
@@ -46,7 +47,7 @@ function CountRow({ count }: { count: CountSession }): ReactElement {
   const outcome = describeOutcome(count, formatter);
   return (
     <Row
-      title={getScopeLabel(count.category)}
+      title={getCategoryLabel(count.category)}
       subtitle={`${formatter.formatDateTime(count.closedAt, 'D MMM YYYY')} · ${branchName}`}
       leading={
         <IconTile
@@ -70,7 +71,7 @@ function OpenCountCard({ count }: { count: OpenCount }): ReactElement {
     <MainCard>
       <VStack gap={2}>
         <Text variant="label">In progress</Text>
-        <Text variant="heading">{getScopeLabel(category)}</Text>
+        <Text variant="heading">{getCategoryLabel(category)}</Text>
         <Text variant="caption">
           {`${branchName} · started ${formatter.formatDateTime(startedAt, 'D MMM, HH:mm')}`}
         </Text>
@@ -87,6 +88,7 @@ export function CountsScreen(): ReactElement {
     () => [...counts.getAll()].sort((left, right) => (left.closedAt < right.closedAt ? 1 : -1)),
     [counts],
   );
+  const hasHistory = useHasHistory();
   const history = useHistory('countSessions', {}, recentCounts);
   return (
     <ListScreen
@@ -113,7 +115,7 @@ export function CountsScreen(): ReactElement {
           />
         )
       }
-      listFooter={<HistoryFooter history={history} noun="counts" />}
+      listFooter={hasHistory && <HistoryFooter history={history} noun="counts" />}
       footer={
         <Button
           label={openCount ? 'Resume count' : 'Start a count'}

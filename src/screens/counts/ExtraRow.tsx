@@ -2,20 +2,19 @@ import { router } from 'expo-router';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import type { Schemas } from '@/domain/types';
 import { useRow } from '@/hooks/useReplica';
-import { ItemRow } from '@/screens/shared/ItemRow';
+import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 
 type CountExtra = Schemas['CountExtra'];
 
 const REASON_LABELS: Record<CountExtra['reason'], string> = {
-  other_branch: 'Other branch',
-  other_category: 'Other category',
-  sold: 'Sold',
-  not_in_stock: 'Not in stock',
+  other_branch: 'Belongs to another branch',
+  other_category: 'In another category',
+  sold: 'Recorded as sold',
+  not_in_stock: 'Not recorded as in stock',
   unknown_code: 'Unknown code',
 };
 
@@ -33,18 +32,21 @@ interface ExtraRowProps {
 export function ExtraRow({ extra, accessory }: ExtraRowProps): ReactElement {
   const { itemId, code, reason } = extra;
   const item = useRow('items', itemId);
-  const sharedProps = {
-    accessory,
-    detail: <Badge label={REASON_LABELS[reason]} tone="warning" />,
-    onPress: itemId === null ? undefined : () => router.push(`/items/${itemId}`),
-  };
+  const onPress = itemId === null ? undefined : () => router.push(`/items/${itemId}`);
   return item ? (
-    <ItemRow item={item} {...sharedProps} />
+    <CompactItemRow
+      item={item}
+      caption={REASON_LABELS[reason]}
+      accessory={accessory}
+      onPress={onPress}
+    />
   ) : (
     <Row
       title={code}
+      subtitle={REASON_LABELS[reason]}
       leading={<IconTile icon={CircleQuestionMark} tone="warning" size={46} />}
-      {...sharedProps}
+      accessory={accessory}
+      onPress={onPress}
     />
   );
 }

@@ -27,7 +27,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showError } from '@/stores/feedback';
 
-import { getScopeLabel } from './countResults';
+import { getCategoryLabel } from './countResults';
 import { MAX_SCANNED_ITEMS, MAX_UNKNOWN_CODES, type OpenCount } from './openCount';
 
 /** Asks as the screen opens, so that the prompt never competes with the camera's. */
@@ -95,7 +95,7 @@ export function StartCountScreen({
           minor={expectedCount === 1 ? ' piece' : ' pieces'}
         />
         <Text color="muted">
-          {`${formatter.formatWeight(convertToGrams(expected.grossMilligrams))} gross, with reserved pieces`}
+          {`${formatter.formatWeight(convertToGrams(expected.grossMilligrams))} gross, reserved pieces included`}
         </Text>
       </MainCard>
       {expectedCount > MAX_SCANNED_ITEMS && (
@@ -108,7 +108,10 @@ export function StartCountScreen({
       <Section title="What to count">
         <HStack wrap role="radiogroup" aria-label="What to count" style={{ rowGap: 0 }}>
           <ChoiceChips
-            options={[null, ...categories].map((value) => ({ value, label: getScopeLabel(value) }))}
+            options={[null, ...categories].map((value) => ({
+              value,
+              label: getCategoryLabel(value),
+            }))}
             value={category}
             onChange={setCategory}
           />

@@ -1,3 +1,4 @@
+import type { BigSource } from 'big.js';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -15,6 +16,17 @@ import { usePermission } from '@/hooks/useReplica';
 import { describeLotContents } from './LotRow';
 import { calculateCostValue } from './lotSummary';
 
+export function LeadQuantity({
+  quantity,
+  unit,
+}: {
+  quantity: BigSource;
+  unit: RawLot['unit'];
+}): ReactElement {
+  const major = useFormatter().formatNumber(quantity, unit === 'pc' ? 0 : WEIGHT_SCALE);
+  return <LeadFigure major={major} minor={` ${unit}`} />;
+}
+
 export function LotBalanceCard({ lot }: { lot: RawLot }): ReactElement {
   const formatter = useFormatter();
   const canSeeCosts = usePermission('manageStock');
@@ -29,10 +41,7 @@ export function LotBalanceCard({ lot }: { lot: RawLot }): ReactElement {
             <Badge label={describeLotContents(lot)} tone={lot.metal ? 'gold' : 'accent'} />
           </HStack>
         </HStack>
-        <LeadFigure
-          major={formatter.formatNumber(lot.weightOnHand, unit === 'pc' ? 0 : WEIGHT_SCALE)}
-          minor={` ${unit}`}
-        />
+        <LeadQuantity quantity={lot.weightOnHand} unit={unit} />
       </VStack>
       <Divider />
       <VStack gap={SPACING.inline}>

@@ -44,9 +44,7 @@ export function LotMovementSheet({ lot, movement, onClose }: LotMovementSheetPro
         {canSeeCosts && unitCost !== null && (
           <AmountLine label={`Cost per ${lot.unit}`} value={formatter.formatRate(unitCost)} />
         )}
-        {note ? (
-          <AmountLine label={movement.reason === 'issue' ? 'Issued to' : 'Note'} value={note} />
-        ) : null}
+        {note ? <AmountLine label="Note" value={note} /> : null}
       </Card>
       <Card>
         <AmountLine label="By" value={movement.memberName} />

@@ -6,14 +6,17 @@ import { z } from 'zod';
 
 import { AmountLine } from '@/components/Figures';
 import { FormSheet } from '@/components/form/Form';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { createOptionalText, createRequiredText, MAX_LENGTH } from '@/domain/fieldSchemas';
 import type { RawLot } from '@/domain/types';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { DESTINATION_SCHEMA, useDestinations } from '@/screens/transfers/useDestinations';
+import {
+  DESTINATION_SCHEMA,
+  DestinationField,
+  useDefaultDestinationId,
+} from '@/screens/transfers/DestinationField';
 import { showToast } from '@/stores/feedback';
 
 import {
@@ -91,14 +94,14 @@ export function IssueLotSheet({ lot, onClose }: LotSheetProps): ReactElement {
 export function MoveLotSheet({ lot, onClose }: LotSheetProps): ReactElement {
   const workspace = useWorkspace();
   const formatter = useFormatter();
-  const destinations = useDestinations(lot.branchId);
+  const defaultDestinationId = useDefaultDestinationId(lot.branchId);
   const form = useAppForm({
     schema: z.object({
       qty: createQuantitySchema(formatter, lot.unit),
       toBranchId: DESTINATION_SCHEMA,
       note: createOptionalText(MAX_LENGTH.note),
     }),
-    defaultValues: { qty: '', toBranchId: destinations.defaultBranchId, note: '' },
+    defaultValues: { qty: '', toBranchId: defaultDestinationId, note: '' },
     fieldByErrorCode: QUANTITY_ERROR_FIELDS,
     onSubmit: async (values) => {
       await workspace.submit('transfer_lot', { lotId: lot.id, ...values });
@@ -115,12 +118,7 @@ export function MoveLotSheet({ lot, onClose }: LotSheetProps): ReactElement {
       onClose={onClose}
     >
       <QuantityField lot={lot} control={form.control} name="qty" label="Quantity" />
-      <SelectField
-        control={form.control}
-        name="toBranchId"
-        label="To branch"
-        options={destinations.options}
-      />
+      <DestinationField control={form.control} name="toBranchId" fromBranchId={lot.branchId} />
       <TextField
         control={form.control}
         name="note"

@@ -10,6 +10,8 @@ import { EmptyState, NoMatchState } from '@/components/EmptyState';
 import { AmountLine } from '@/components/Figures';
 import { ListScreen } from '@/components/ListScreen';
 import { SearchField } from '@/components/SearchField';
+import { VStack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { listOptions } from '@/domain/labels';
 import { getBranchName } from '@/domain/replica';
@@ -17,6 +19,7 @@ import type { RawLot } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useActiveBranches, useCurrentBranch, usePermission, useTable } from '@/hooks/useReplica';
 
+import { LeadQuantity } from './LotBalanceCard';
 import { LotRow } from './LotRow';
 import {
   calculateCostValue,
@@ -31,15 +34,17 @@ const KIND_OPTIONS = [{ value: null, label: 'All' }, ...listOptions(LOT_KIND_LAB
 function LotTotalsCard({ lots }: { lots: readonly RawLot[] }): ReactElement {
   const formatter = useFormatter();
   const canSeeCosts = usePermission('manageStock');
+  const [leadTotal, ...otherTotals] = calculateLotTotals(lots);
   return (
     <MainCard style={{ gap: SPACING.inline }}>
-      {calculateLotTotals(lots).map(({ label, quantity, unit }) => (
-        <AmountLine
-          key={label}
-          label={label}
-          value={formatter.formatQuantity(quantity, unit)}
-          color={unit === 'g' ? 'gold' : 'text'}
-        />
+      {leadTotal && (
+        <VStack gap={0}>
+          <Text variant="label">{`${leadTotal.label} on hand`}</Text>
+          <LeadQuantity quantity={leadTotal.quantity} unit={leadTotal.unit} />
+        </VStack>
+      )}
+      {otherTotals.map(({ label, quantity, unit }) => (
+        <AmountLine key={label} label={label} value={formatter.formatQuantity(quantity, unit)} />
       ))}
       {canSeeCosts && (
         <>
@@ -127,6 +132,7 @@ export function LotsScreen(): ReactElement {
         )
       }
       listHeader={lots.length > 0 && <LotTotalsCard lots={lots} />}
+      scrollResetKey={JSON.stringify(filters)}
       rows={lots}
       renderRow={(lot) => (
         <LotRow

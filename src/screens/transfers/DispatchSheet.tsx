@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/form/Form';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { createOptionalText, MAX_LENGTH } from '@/domain/fieldSchemas';
 import { getBranchName } from '@/domain/replica';
@@ -13,8 +12,8 @@ import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/feedback';
 
+import { DESTINATION_SCHEMA, DestinationField, useDefaultDestinationId } from './DestinationField';
 import { ItemTotals } from './ItemTotals';
-import { DESTINATION_SCHEMA, useDestinations } from './useDestinations';
 
 const DISPATCH_SCHEMA = z.object({
   toBranchId: DESTINATION_SCHEMA,
@@ -33,10 +32,10 @@ export function DispatchSheet(props: DispatchSheetProps): ReactElement {
   const workspace = useWorkspace();
   const formatter = useFormatter();
   const branches = useTable('branches');
-  const destinations = useDestinations(fromBranchId);
+  const defaultDestinationId = useDefaultDestinationId(fromBranchId);
   const form = useAppForm({
     schema: DISPATCH_SCHEMA,
-    defaultValues: { toBranchId: destinations.defaultBranchId, note: '' },
+    defaultValues: { toBranchId: defaultDestinationId, note: '' },
     onSubmit: async (values) => {
       const itemIds = items.map((item) => item.id);
       await workspace.submit('dispatch_items', { ...values, fromBranchId, itemIds });
@@ -54,12 +53,7 @@ export function DispatchSheet(props: DispatchSheetProps): ReactElement {
       summary={<ItemTotals items={items} />}
       onClose={onClose}
     >
-      <SelectField
-        control={form.control}
-        name="toBranchId"
-        label="To branch"
-        options={destinations.options}
-      />
+      <DestinationField control={form.control} name="toBranchId" fromBranchId={fromBranchId} />
       <TextField
         control={form.control}
         name="note"

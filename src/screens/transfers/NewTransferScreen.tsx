@@ -11,11 +11,12 @@ import { navigateBack } from '@/components/ScreenHeader';
 import { VStack } from '@/components/Stack';
 import { MAX_BATCH_ITEMS } from '@/domain/itemBatches';
 import { findItemByCode } from '@/domain/items';
+import { ITEM_STATUS_LABELS } from '@/domain/labels';
 import { getBranchName } from '@/domain/replica';
 import type { Item } from '@/domain/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useActiveBranches, useCurrentBranch, useTable } from '@/hooks/useReplica';
-import { ItemRow } from '@/screens/shared/ItemRow';
+import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 import { ItemSearchResults } from '@/screens/shared/ItemSearchResults';
 import { ScanBar } from '@/screens/shared/ScanBar';
 import { type ScanFeedback, ScanFeedbackBanner } from '@/screens/shared/ScanFeedbackBanner';
@@ -62,6 +63,8 @@ function BatchEditor({ initialItemId }: { initialItemId?: string }): ReactElemen
   }
 
   function addCode(code: string): boolean {
+    // The camera keeps scanning behind the sheet, where an addition would go unseen.
+    if (step !== 'items') return false;
     const item = findItemByCode(items, code);
     if (!item) setFeedback(describeUnknownCode(code));
     return item !== undefined && addItem(item);
@@ -83,12 +86,13 @@ function BatchEditor({ initialItemId }: { initialItemId?: string }): ReactElemen
             {feedback && <ScanFeedbackBanner feedback={feedback} />}
           </>
         }
+        scrollResetKey={query}
         rows={isSearching ? [] : batchItems}
         renderRow={(item) => (
-          <ItemRow
+          <CompactItemRow
             item={item}
-            // The status badge shows only for an item that another phone has since taken.
-            {...(item.status === 'in_stock' && { detail: undefined })}
+            // Another phone may have taken the item since it was added.
+            caption={item.status === 'in_stock' ? undefined : ITEM_STATUS_LABELS[item.status]}
             accessory={
               <IconButton
                 icon={X}

@@ -14,12 +14,12 @@ import { ListScreen } from '@/components/ListScreen';
 import { Screen } from '@/components/Screen';
 import { describeItemState, findItemByCode } from '@/domain/items';
 import { searchItems } from '@/domain/itemSearch';
-import { getBranchName, isPending } from '@/domain/replica';
+import { getBranchName } from '@/domain/replica';
 import type { Item } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useActiveBranches, useCurrentBranch, useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { ItemRow } from '@/screens/shared/ItemRow';
+import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 import { ScanBar } from '@/screens/shared/ScanBar';
 import { type ScanFeedback, ScanFeedbackBanner } from '@/screens/shared/ScanFeedbackBanner';
 import { describeError } from '@/stores/feedback';
@@ -80,7 +80,12 @@ export function TransfersScreen(): ReactElement {
     setQuery('');
     if (item.toBranchId !== branch.id) {
       const message = describeItemState(item, branches);
-      setFeedback({ tone: 'warning', title: 'Not on its way here.', message });
+      const isAtBranch = item.status === 'in_stock' && item.branchId === branch.id;
+      setFeedback(
+        isAtBranch
+          ? { tone: 'accent', title: 'Already here.', message }
+          : { tone: 'warning', title: 'Not on its way here.', message },
+      );
       return false;
     }
     // Not `useAsyncAction`, which would drop a scan made while the previous one is being stored.
@@ -98,12 +103,9 @@ export function TransfersScreen(): ReactElement {
       ? `From ${getBranchName(branches, item.branchId)}`
       : `To ${getBranchName(branches, item.toBranchId)}`;
     return (
-      <ItemRow
+      <CompactItemRow
         item={item}
-        subtitle={`${item.sku} · ${formatter.formatWeight(item.grossWt)}\n${route}`}
-        value={undefined}
-        detail={undefined}
-        isPending={isPending(item)}
+        caption={route}
         onPress={() => setSelectedId(item.id)}
         accessory={
           isIncoming && (
@@ -182,6 +184,7 @@ export function TransfersScreen(): ReactElement {
             {isIncoming && feedback && <ScanFeedbackBanner feedback={feedback} />}
           </>
         }
+        scrollResetKey={`${isIncoming} ${query}`}
         rows={rows}
         renderRow={renderRow}
         emptyState={
