@@ -115,5 +115,6 @@ export async function selectOption(label: string, value: string) {
   if (isWheel) fireEvent.press(wheelButton);
   fireEvent(screen.getAllByLabelText(label).at(-1)!, 'valueChange', value);
   await flushUpdates();
-  if (isWheel) await pressControl('Done');
+  // An option may replace its own field, which closes the sheet.
+  if (isWheel && screen.queryByRole('button', { name: 'Done' })) await pressControl('Done');
 }
