@@ -42,35 +42,37 @@ export function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {props.leading}
-      <VStack fill gap={1}>
-        <HStack gap={6}>
-          <Text variant="title" color={props.titleColor} numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          {props.isPending && (
-            <View accessible role="img" aria-label="Waiting to sync">
-              <Icon glyph={Clock} color="warning" size={14} />
-            </View>
-          )}
-        </HStack>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </VStack>
-      {hasFigures && (
-        <VStack gap={3} align="flex-end" style={styles.figures}>
-          {value ? (
-            <Text variant="title" color={props.valueColor} align="right">
-              {value}
+      <HStack fill wrap gap={SPACING.section}>
+        <VStack gap={1} style={styles.text}>
+          <HStack gap={6}>
+            <Text variant="title" color={props.titleColor} numberOfLines={2} style={styles.title}>
+              {title}
             </Text>
-          ) : null}
-          {typeof detail === 'string' ? (
-            <Text variant="caption" align="right">
-              {detail}
-            </Text>
-          ) : (
-            detail
-          )}
+            {props.isPending && (
+              <View accessible role="img" aria-label="Waiting to sync">
+                <Icon glyph={Clock} color="warning" size={14} />
+              </View>
+            )}
+          </HStack>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </VStack>
-      )}
+        {hasFigures && (
+          <VStack gap={3} align="flex-end" style={styles.figures}>
+            {value ? (
+              <Text variant="title" color={props.valueColor} align="right">
+                {value}
+              </Text>
+            ) : null}
+            {typeof detail === 'string' ? (
+              <Text variant="caption" align="right">
+                {detail}
+              </Text>
+            ) : (
+              detail
+            )}
+          </VStack>
+        )}
+      </HStack>
       {onPress && !hasFigures && !accessory && (
         <Icon glyph={ChevronRight} color="muted" size={18} />
       )}
@@ -104,5 +106,7 @@ const styles = StyleSheet.create({
   besideAccessory: { paddingRight: 4 },
   withAccessory: { paddingRight: 6 },
   title: { flexShrink: 1 },
-  figures: { maxWidth: '52%' },
+  // Figures that would leave the text less than its basis move to a line of their own.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  figures: { maxWidth: '100%', marginLeft: 'auto' },
 });
