@@ -25,7 +25,9 @@ export function CustomerCard({ customer, onPress }: CustomerCardProps): ReactEle
       <Row
         title={customer?.name ?? 'Walk-in'}
         subtitle={customer ? balanceText : 'Pays in full'}
-        leading={customer ? <Avatar name={customer.name} /> : <IconTile icon={Footprints} tone="muted" />}
+        leading={
+          customer ? <Avatar name={customer.name} /> : <IconTile icon={Footprints} tone="muted" />
+        }
         value={customer ? 'Change' : 'Add customer'}
         valueColor="accent"
         onPress={onPress}

@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -168,7 +167,7 @@ export function NewSaleScreen(): ReactElement {
               onPress={() => setSheetName('discount')}
             />
           )}
-          {hasContents(cart) && <Chip label="Save as draft" icon={Bookmark} onPress={saveDraft} />}
+          {hasContents(cart) && <Chip label="Save as draft" onPress={saveDraft} />}
         </HStack>
       </ItemFinder>
 

@@ -4,8 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Split from 'lucide-react-native/icons/split';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactElement } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
@@ -17,15 +16,14 @@ import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { captureRuleError, RuleError } from '@/domain/errors';
-import { createZeroableDecimal, getMoneyLimits } from '@/domain/fieldSchemas';
-import type { Customer, PaymentMethod } from '@/domain/types';
-import { useAppForm } from '@/hooks/useAppForm';
+import { RuleError } from '@/domain/errors';
+import type { Customer } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
-import { PAYMENT_METHOD_OPTIONS, PAYMENT_METHOD_SCHEMA } from '@/screens/shared/Payments';
+import { PAYMENT_METHOD_OPTIONS } from '@/screens/shared/Payments';
 
-import { allocateTenders, type Allocation, listCashSuggestions, type Tender } from './tenders';
+import { type Allocation, listCashSuggestions } from './tenders';
 import { TotalLine } from './TotalLine';
+import { useTenderForm } from './useTenderForm';
 
 /** The server's limit on the payments of one posting. */
 const MAX_TENDERS = 10;
@@ -69,35 +67,11 @@ export function PaymentSheet({
   onClose,
 }: PaymentSheetProps): ReactElement {
   const formatter = useFormatter();
-  const { locale, currencyScale } = formatter;
-  const amountSchema = createZeroableDecimal(locale, getMoneyLimits(currencyScale));
-  const schema = z.object({
-    tenders: z.array(z.object({ method: PAYMENT_METHOD_SCHEMA, amount: amountSchema })),
-  });
-
-  function buildTenderFields(method: PaymentMethod, amount: Big.BigSource): Tender {
-    const text = Big(amount).gt(0) ? Big(amount).toFixed(currencyScale) : null;
-    return { method, amount: formatter.formatInput(text) };
-  }
-
-  const hasAmountDue = Big(total).gt(0);
-  const form = useAppForm({
-    schema,
-    defaultValues: { tenders: hasAmountDue ? [buildTenderFields('cash', total)] : [] },
-    onSubmit: ({ tenders }) => onPost(allocateTenders(total, tenders)),
-  });
+  const tenderForm = useTenderForm(total, onPost);
+  const { form, fields, typedTenders, allocation } = tenderForm;
   const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: 'tenders' });
-  const typedTenders = useWatch({ control, name: 'tenders' });
-  const tenders = schema.safeParse({ tenders: typedTenders }).data?.tenders;
-  const result = tenders && captureRuleError(() => allocateTenders(total, tenders));
-  const allocation = result instanceof RuleError ? undefined : result;
+  const hasAmountDue = Big(total).gt(0);
   const isCashOnly = fields.length === 1 && typedTenders[0]?.method === 'cash';
-
-  function addTender(): void {
-    const method = typedTenders.at(-1)?.method === 'cash' ? 'card' : 'cash';
-    append(buildTenderFields(method, allocation?.balance ?? 0), { shouldFocus: false });
-  }
 
   return (
     <FormSheet
@@ -108,10 +82,13 @@ export function PaymentSheet({
       onClose={onClose}
       summary={
         <>
-          {result instanceof RuleError && form.errorMessage === undefined && (
-            <Banner tone="negative" message={result.message} />
+          {allocation instanceof RuleError && form.errorMessage === undefined && (
+            <Banner tone="negative" message={allocation.message} />
           )}
-          <AllocationSummary total={total} allocation={allocation} />
+          <AllocationSummary
+            total={total}
+            allocation={allocation instanceof RuleError ? undefined : allocation}
+          />
         </>
       }
     >
@@ -132,6 +109,8 @@ export function PaymentSheet({
               label={(typedTenders[index]?.method === 'cash' ? 'Cash received' : 'Amount') + suffix}
               kind="decimal"
               placeholder="0"
+              onChangeText={() => tenderForm.handleAmountChange(index)}
+              onSubmit={() => Keyboard.dismiss()}
               unit={formatter.currencySymbol}
               accessory={
                 fields.length > 1 && (
@@ -140,7 +119,7 @@ export function PaymentSheet({
                     label={`Remove payment ${index + 1}`}
                     variant="plain"
                     color="muted"
-                    onPress={() => remove(index)}
+                    onPress={() => tenderForm.removeTender(index)}
                   />
                 )
               }
@@ -154,7 +133,7 @@ export function PaymentSheet({
             <Chip
               key={amount}
               label={formatter.formatMoney(amount, 0)}
-              isSelected={tenders?.[0]?.amount === amount}
+              isSelected={typedTenders[0]?.amount === amount}
               onPress={() => form.setValue('tenders.0.amount', amount, { shouldValidate: true })}
             />
           ))}
@@ -173,11 +152,11 @@ export function PaymentSheet({
             <Chip
               label={fields.length > 0 ? 'Split payment' : 'Add a payment'}
               icon={fields.length > 0 ? Split : Plus}
-              onPress={addTender}
+              onPress={tenderForm.addTender}
             />
           )}
           {customer && fields.length > 0 && (
-            <Chip label="Pay later" icon={Clock} onPress={() => remove()} />
+            <Chip label="Pay later" icon={Clock} onPress={() => tenderForm.removeTender()} />
           )}
         </HStack>
       )}

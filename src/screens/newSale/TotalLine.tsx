@@ -1,8 +1,9 @@
 import type { BigSource } from 'big.js';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LeadAmount } from '@/components/Figures';
-import { HStack, VStack } from '@/components/Stack';
+import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/theme';
 
@@ -15,11 +16,15 @@ interface TotalLineProps {
 /** The lead amount above a pinned button. */
 export function TotalLine({ label, amount, color }: TotalLineProps): ReactElement {
   return (
-    <HStack accessible aria-live="polite">
-      <Text variant="label">{label}</Text>
-      <VStack fill align="flex-end">
-        <LeadAmount amount={amount} color={color} />
-      </VStack>
+    <HStack accessible aria-live="polite" wrap gap={0} justify="flex-end">
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
+      <LeadAmount amount={amount} color={color} />
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1 },
+});

@@ -65,7 +65,7 @@ function applyQuotedPrices(terms: SaleTerms, quote: SaleTerms): SaleTerms {
 }
 
 /** Returns null for terms that come to a negative subtotal. */
-export function calculateQuotedTotal(quote: SaleTerms, scale: number): string | null {
+function calculateQuotedTotal(quote: SaleTerms, scale: number): string | null {
   const totals = captureRuleError(() => calculateSaleTotals(quote, scale));
   return totals instanceof RuleError ? null : totals.total;
 }

@@ -20,7 +20,7 @@ export interface Allocation {
   balance: Big;
 }
 
-export function sumTenders(tenders: readonly Tender[]): Big {
+function sumTenders(tenders: readonly Tender[]): Big {
   return sumDecimals(tenders.map((tender) => tender.amount));
 }
 

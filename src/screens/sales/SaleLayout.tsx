@@ -78,7 +78,11 @@ export function SaleLayout({ sale, menuActions, action, children }: SaleLayoutPr
   return (
     <Screen
       title={sale.number ?? 'Number pending'}
-      label={`${noun} · ${sale.number ? formatter.formatDateTime(sale.createdAt, 'D MMM, HH:mm') : `Ref ${reference}`}`}
+      label={
+        sale.number
+          ? `${noun} · ${formatter.formatDateTime(sale.createdAt, 'D MMM, HH:mm')}`
+          : `Ref ${reference}`
+      }
       actions={<ActionMenu title={`${noun} ${sale.number ?? reference}`} actions={menuActions} />}
       footer={
         <HStack>

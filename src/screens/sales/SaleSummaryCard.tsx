@@ -56,7 +56,13 @@ export function SaleSummaryCard({ sale }: { sale: Sale }): ReactElement {
           isFlush
           title={getBuyerName(sale)}
           subtitle={sale.buyer?.phone ?? undefined}
-          leading={sale.buyer ? <Avatar name={sale.buyer.name} /> : <IconTile icon={Footprints} tone="muted" />}
+          leading={
+            sale.buyer ? (
+              <Avatar name={sale.buyer.name} />
+            ) : (
+              <IconTile icon={Footprints} tone="muted" />
+            )
+          }
           onPress={customer && (() => router.push(`/customers/${customer.id}`))}
         />
       </VStack>

@@ -18,9 +18,10 @@ import { listOptions } from '@/domain/labels';
 import { calculateDailySales } from '@/domain/sales';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHistory } from '@/hooks/useHistory';
-import { useActiveBranches, useTable } from '@/hooks/useReplica';
-import { useToday } from '@/hooks/useToday';
+import { useActiveBranches, useBusiness, useTable } from '@/hooks/useReplica';
+import { useCurrentMinute, useToday } from '@/hooks/useToday';
 import { useLocalValue } from '@/hooks/useWorkspace';
+import { DAY_MS, WORKING_SET_DAYS } from '@/offline/pruning';
 import { SaleRow } from '@/screens/shared/SaleRow';
 import { CART, SALE_DRAFTS, type SaleDraft } from '@/stores/cart';
 
@@ -44,7 +45,8 @@ const EMPTY_STATES: Partial<Record<SaleFilter, ComponentProps<typeof EmptyState>
   all: {
     icon: ReceiptText,
     title: 'No sales yet',
-    message: "Scan a piece and it is priced at today's rate.",
+    message:
+      'Your invoices, orders and drafts will be listed here. Scan a piece to make the first.',
     action: { label: 'Start a sale', onPress: openNewSale },
   },
   due: {
@@ -91,6 +93,12 @@ function useTodayLabel(branchId: string | null): string {
   return `${formatter.formatCount(dailySales.invoices.length, 'invoice')} today`;
 }
 
+/** The device holds every sale of a business that is younger than the working set. */
+function useHasHistory(): boolean {
+  const ageMs = useCurrentMinute() - Date.parse(useBusiness().createdAt);
+  return ageMs > WORKING_SET_DAYS * DAY_MS;
+}
+
 export function SalesScreen(): ReactElement {
   const formatter = useFormatter();
   const sales = useTable('sales');
@@ -112,7 +120,8 @@ export function SalesScreen(): ReactElement {
     },
     recentSales,
   );
-  const matchingSales = hasOlderSales(filter) ? history.rows : recentSales;
+  const hasHistory = useHasHistory() && hasOlderSales(filter);
+  const matchingSales = hasHistory ? history.rows : recentSales;
   const rows = useMemo(() => [...drafts, ...matchingSales], [drafts, matchingSales]);
   const emptyState = search === '' && branchId === null ? EMPTY_STATES[filter] : undefined;
 
@@ -159,6 +168,7 @@ export function SalesScreen(): ReactElement {
         )
       }
       rows={rows}
+      scrollResetKey={JSON.stringify(criteria)}
       renderRow={(row) => ('cart' in row ? <DraftRow draft={row} /> : <SaleRow sale={row} />)}
       emptyState={
         emptyState ? (
@@ -167,7 +177,7 @@ export function SalesScreen(): ReactElement {
           <NoMatchState onClear={() => setCriteria(NO_CRITERIA)} />
         )
       }
-      listFooter={hasOlderSales(filter) && <HistoryFooter history={history} noun="sales" />}
+      listFooter={hasHistory && <HistoryFooter history={history} noun="sales" />}
     />
   );
 }
