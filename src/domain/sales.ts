@@ -1,7 +1,7 @@
 /** Figures read from sales. Void invoices are left out of sales and balances. */
 import Big from 'big.js';
 
-import { sumDecimals } from './decimals';
+import { sumAmounts } from './decimals';
 import { filterByChunk, memoizeByReference, type Table } from './table';
 import type { Sale } from './types';
 
@@ -14,8 +14,17 @@ export function calculateBalanceDue(sale: Sale): Big {
 }
 
 /** Lines minus discount, before tax: old gold is a way of paying. */
+function sumSalesValues(sales: readonly Sale[]): Big {
+  const amounts: string[] = [];
+  for (const { subtotal, exchange } of sales) {
+    amounts.push(subtotal);
+    if (exchange) amounts.push(exchange.value);
+  }
+  return sumAmounts(amounts);
+}
+
 export function calculateSalesValue(sale: Sale): Big {
-  return Big(sale.subtotal).plus(sale.exchange?.value ?? 0);
+  return sumSalesValues([sale]);
 }
 
 export function deriveInvoiceStatus(invoice: Pick<Sale, 'total' | 'paid'>): Sale['status'] {
@@ -63,6 +72,6 @@ export function calculateDailySales(
   return Array.from(invoicesByDate, ([date, invoices]) => ({
     date,
     invoices,
-    value: sumDecimals(invoices.map(calculateSalesValue)),
+    value: sumSalesValues(invoices),
   }));
 }
