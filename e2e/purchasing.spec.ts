@@ -69,8 +69,10 @@ test('an order is created, approved, received and paid offline, and then syncs',
   await setSwitches(page, { isOffline: false });
 
   await expect(page.getByRole('heading', { name: 'PO-000001' })).toBeVisible();
-  const { purchaseOrders, items } = await business.pullRows();
-  expect(purchaseOrders).toMatchObject([{ status: 'received', paid: '100000.00' }]);
+  await expect
+    .poll(() => business.pullRows())
+    .toMatchObject({ purchaseOrders: [{ status: 'received', paid: '100000.00' }] });
+  const { items } = await business.pullRows();
   expect(items.map((item) => item.grossWt).sort()).toEqual(['10.000', '11.000']);
   expect(items.map((item) => Number(item.cost))).toEqual([50000, 50000]);
 });

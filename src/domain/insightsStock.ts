@@ -47,7 +47,9 @@ export interface StockOnHand {
 }
 
 function calculateNetMilligrams(item: Item): number {
-  return convertToMilligrams(item.grossWt) - convertToMilligrams(item.stoneWt);
+  // Most items have no stones, and parsing a weight is the costliest step per item.
+  const stoneMilligrams = item.stoneWt === '0.000' ? 0 : convertToMilligrams(item.stoneWt);
+  return convertToMilligrams(item.grossWt) - stoneMilligrams;
 }
 
 const groupItemsByChunk = deriveByChunk((items: Item[]) => {

@@ -8,10 +8,12 @@ import { convertToGrams } from '@/domain/decimals';
 import { sortByAcquisitionDate } from '@/domain/insightsStock';
 import { formatMetalLabel } from '@/domain/labels';
 import { calculateNetWeight } from '@/domain/pricing';
+import { getBranchName } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTable } from '@/hooks/useReplica';
 
-import { ItemRow } from '../shared/ItemRow';
 import { LotRow } from '../lots/LotRow';
+import { ItemRow } from '../shared/ItemRow';
 import { describeHolding, NoStockState } from './HoldingRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';
@@ -20,6 +22,7 @@ import { useInsightsScope, useStockOnHand } from './useInsightsScope';
 export function HoldingScreen(): ReactElement {
   const formatter = useFormatter();
   const { branchId, label } = useInsightsScope();
+  const branches = useTable('branches');
   const { holdingId } = useLocalSearchParams<{ holdingId?: string }>();
   const holding = useStockOnHand(branchId).holdings.find(({ id }) => id === holdingId);
   const rows = useMemo(
@@ -52,7 +55,7 @@ export function HoldingScreen(): ReactElement {
             onPress={() => router.push(`/items/${row.id}`)}
           />
         ) : (
-          <LotRow lot={row} />
+          <LotRow lot={row} subtitle={getBranchName(branches, row.branchId)} />
         )
       }
       emptyState={emptyState}

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { IconButton } from '@/components/Button';
 import { RowGroup, Section } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Row } from '@/components/Row';
@@ -12,7 +14,7 @@ import { calculateSalesPeriod, calculateTakings } from '@/domain/insightsMoney';
 import { PAYMENT_METHOD_LABELS } from '@/domain/labels';
 import { sortBranches } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTable } from '@/hooks/useReplica';
+import { useReplica, useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 
 import { PAYMENT_METHOD_ICONS } from '../shared/Payments';
@@ -20,6 +22,8 @@ import { FigureTiles } from './FigureTiles';
 import { SalesCard } from './SalesCard';
 import { TopCategories } from './TopCategories';
 import { useInsightsScope } from './useInsightsScope';
+
+const SOURCE_COLLECTIONS = ['items', 'rawLots', 'sales', 'purchaseOrders'] as const;
 
 function BranchButton(): ReactElement | null {
   const { branchId } = useInsightsScope();
@@ -85,11 +89,26 @@ export function InsightsScreen(): ReactElement {
   const { branchId, label } = useInsightsScope();
   const sales = useTable('sales');
   const today = useToday();
+  const isFirstUse = useReplica((replica) =>
+    SOURCE_COLLECTIONS.every((name) => replica[name].size === 0),
+  );
   const [dayCount, setDayCount] = useState(7);
   const period = useMemo(
     () => calculateSalesPeriod(sales, today, dayCount, branchId),
     [sales, today, dayCount, branchId],
   );
+  if (isFirstUse) {
+    return (
+      <Screen title="Insights" label={label}>
+        <EmptyState
+          icon={ChartLine}
+          title="No figures yet"
+          message="Add your stock and post an invoice to see sales, stock value and gold on hand."
+          action={{ label: 'Add piece', onPress: () => router.push('/items/new') }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Insights" label={label} actions={<BranchButton />}>
       <SalesCard period={period} onChangeDayCount={setDayCount} />

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Divider, MainCard } from '@/components/Card';
@@ -52,7 +53,7 @@ export function SalesCard({ period, onChangeDayCount }: SalesCardProps): ReactEl
   const valueText = formatter.formatMoney(day.value, 0);
   const selectionText = `${dateText}, ${countText}, ${valueText}`;
   return (
-    <MainCard style={{ paddingTop: 10, paddingBottom: 4, gap: 0 }}>
+    <MainCard style={styles.card}>
       <HStack justify="space-between">
         <Text variant="label">Sales</Text>
         <HStack role="radiogroup" aria-label="Period" gap={6}>
@@ -80,11 +81,11 @@ export function SalesCard({ period, onChangeDayCount }: SalesCardProps): ReactEl
         aria-label={selectionText}
         onPress={() => openDetail('sales', { dayCount: 1, endDate: day.date })}
       >
-        <HStack gap={6} style={{ minHeight: 48 }}>
-          <HStack fill wrap gap={0} style={{ columnGap: 8 }}>
+        <HStack gap={6} style={styles.readout}>
+          <VStack fill gap={0}>
             <Text variant="title">{dateText}</Text>
             <Text variant="caption">{countText}</Text>
-          </HStack>
+          </VStack>
           <Text variant="title">{valueText}</Text>
           <Icon glyph={ChevronRight} color="muted" size={18} />
         </HStack>
@@ -92,3 +93,8 @@ export function SalesCard({ period, onChangeDayCount }: SalesCardProps): ReactEl
     </MainCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 10, paddingBottom: 4, gap: 0 },
+  readout: { paddingVertical: 8 },
+});

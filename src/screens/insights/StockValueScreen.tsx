@@ -11,7 +11,9 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { convertToGrams } from '@/domain/decimals';
 import { calculateLotCost, calculateStockValue, type Holding } from '@/domain/insightsStock';
+import { getBranchName } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTable } from '@/hooks/useReplica';
 import { useTodayRates } from '@/hooks/useToday';
 
 import { LotRow } from '../lots/LotRow';
@@ -23,6 +25,7 @@ export function StockValueScreen(): ReactElement {
   const formatter = useFormatter();
   const { currencyScale } = formatter;
   const { branchId, label } = useInsightsScope();
+  const branches = useTable('branches');
   const stock = useStockOnHand(branchId);
   const { total, valuedHoldings, unvaluedHoldings } = calculateStockValue(
     stock,
@@ -97,7 +100,7 @@ export function StockValueScreen(): ReactElement {
               <LotRow
                 key={lot.id}
                 lot={lot}
-                subtitle={formatter.formatQuantity(lot.weightOnHand, lot.unit)}
+                subtitle={`${formatter.formatQuantity(lot.weightOnHand, lot.unit)} · ${getBranchName(branches, lot.branchId)}`}
                 value={formatter.formatMoney(calculateLotCost(lot, currencyScale))}
                 detail="at cost"
               />

@@ -2,6 +2,7 @@ const ROUND_STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 const MINIMUM_STEP = 10;
 const VALUE_INTERVAL_COUNT = 2;
 const WEEK_LENGTH = 7;
+const LABEL_INTERVAL_DAYS = 9;
 
 /** Round values from 0 up, the last of which is at least `maximum`. */
 export function calculateValueTicks(maximum: number): number[] {
@@ -11,12 +12,12 @@ export function calculateValueTicks(maximum: number): number[] {
   return Array.from({ length: VALUE_INTERVAL_COUNT + 1 }, (_, index) => index * factor * magnitude);
 }
 
-/** Labels every day of a week, and every seventh day of a longer period, ending on its last. */
+/** Labels every day of a week, and every ninth day of a longer period, ending on its last. */
 export function calculateDateTicks(dayCount: number): { indexes: number[]; template: string } {
   const indexes = Array.from({ length: dayCount }, (_, index) => index);
   if (dayCount <= WEEK_LENGTH) return { indexes, template: 'ddd' };
   return {
-    indexes: indexes.filter((index) => (dayCount - 1 - index) % WEEK_LENGTH === 0),
+    indexes: indexes.filter((index) => (dayCount - 1 - index) % LABEL_INTERVAL_DAYS === 0),
     template: 'D MMM',
   };
 }

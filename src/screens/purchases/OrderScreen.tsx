@@ -34,6 +34,15 @@ function OrderCard({ order }: OrderProps): ReactElement {
   const formatter = useFormatter();
   const vendorName = useRow('vendors', order.vendorId)?.name ?? 'Vendor';
   const hasReceivedValue = Big(order.receivedValue).gt(0);
+
+  function getCaption(): string {
+    if (hasReceivedValue) {
+      return `${formatter.formatMoney(order.paid)} paid of ${formatter.formatMoney(order.receivedValue)} received`;
+    }
+    if (!isPurchaseOrderOpen(order)) return 'Nothing is owed';
+    return `Expected ${formatter.formatDate(order.expectedDate, 'dddd D MMM')}`;
+  }
+
   return (
     <MainCard style={{ paddingBottom: 4, gap: 4 }}>
       <HStack justify="space-between">
@@ -48,13 +57,7 @@ function OrderCard({ order }: OrderProps): ReactElement {
             fraction={Big(order.paid).div(order.receivedValue).toNumber()}
           />
         )}
-        <Text variant="caption">
-          {hasReceivedValue
-            ? `${formatter.formatMoney(order.paid)} paid of ${formatter.formatMoney(order.receivedValue)} received`
-            : isPurchaseOrderOpen(order)
-              ? `Expected ${formatter.formatDate(order.expectedDate, 'dddd D MMM')}`
-              : 'Nothing is owed'}
-        </Text>
+        <Text variant="caption">{getCaption()}</Text>
       </VStack>
       <Divider />
       <Row
@@ -80,14 +83,16 @@ function OrderNotices({ order }: OrderProps): ReactElement {
         <Banner
           tone="negative"
           title={`Overdue by ${formatter.formatCount(overdueDayCount, 'day')}.`}
-          message={`It was expected on ${formatter.formatDate(order.expectedDate, 'D MMM')}.`}
+          message={`Expected ${formatter.formatDate(order.expectedDate, 'D\u00a0MMM')}.`}
         />
       )}
       {order.status === 'draft' && (
         <Banner
           tone="accent"
           icon={Hourglass}
-          message={`Goods can be received once ${isOwner ? 'you approve' : 'the owner approves'} this order.`}
+          message={
+            isOwner ? 'Approve it before receiving goods.' : 'Waiting for the owner to approve it.'
+          }
         />
       )}
       {unreceivedCount > 0 && (
@@ -117,7 +122,7 @@ function OrderDetail({ order }: OrderProps): ReactElement {
   return (
     <Screen
       title={formatPurchaseOrderNumber(order)}
-      label={`Purchase · ${formatter.formatDateTime(order.createdAt, 'D MMM YYYY')}`}
+      label={`Raised ${formatter.formatDateTime(order.createdAt, 'D MMM YYYY')}`}
       actions={<OrderMenu order={order} />}
       footer={renderFooter()}
     >

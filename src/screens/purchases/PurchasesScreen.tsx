@@ -41,6 +41,7 @@ export function PurchasesScreen(): ReactElement {
   }, [history.rows, filter, today, vendors, query]);
   const openCount = orders.getAll().filter(isPurchaseOrderOpen).length;
   const amountOwed = sumDecimals(Array.from(calculateVendorDues(orders).values()));
+  const summary = `${formatter.formatNumber(openCount)} open · ${formatter.formatMoney(amountOwed, 0)} owed`;
   const hasOrders = history.rows.length > 0;
   const mayHaveOlderOrders = vendors.getAll().some((vendor) => vendor.purchaseOrderCount > 0);
 
@@ -53,7 +54,7 @@ export function PurchasesScreen(): ReactElement {
     <ListScreen
       isRoot
       title="Purchases"
-      label={`${formatter.formatNumber(openCount)} open · ${formatter.formatMoney(amountOwed, 0)} owed`}
+      label={hasOrders ? summary : 'Orders to vendors'}
       actions={
         <IconButton icon={Plus} label="New order" variant="primary" onPress={openNewOrder} />
       }

@@ -124,7 +124,7 @@ function ReceiptForm({ order }: OrderProps): ReactElement {
       }
     >
       <RejectedReceiptNotice order={order} />
-      <Text color="muted">{`Enter what arrived at ${branchName}. The rest stays due.`}</Text>
+      <Text variant="caption">{`Enter what arrived at ${branchName}. The rest stays due.`}</Text>
       {visibleLines.map((line) =>
         line.kind === 'item' ? (
           <ItemLineCard key={line.id} order={order} line={line} />
