@@ -39,7 +39,7 @@ function LotTotalsCard({ lots }: { lots: readonly RawLot[] }): ReactElement {
     <MainCard style={{ gap: SPACING.inline }}>
       {leadTotal && (
         <VStack gap={0}>
-          <Text variant="label">{`${leadTotal.label} on hand`}</Text>
+          <Text variant="label">{`${leadTotal.label} in these lots`}</Text>
           <LeadQuantity quantity={leadTotal.quantity} unit={leadTotal.unit} />
         </VStack>
       )}
