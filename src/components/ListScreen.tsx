@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -40,15 +40,13 @@ export function ListScreen<Entry extends { id: string }>({
   const { colors } = useTheme();
   const paddingBottom = useContentBottomPadding(props);
   const refreshControl = useSyncRefreshControl();
-  const listRef = useRef<FlashListRef<Entry>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
   const surface = { backgroundColor: colors.card, borderColor: colors.divider };
   return (
     <ScreenFrame {...props}>
       <FlashList
-        ref={listRef}
+        // A reused list can throw on a late layout event for a row that a filter has removed:
+        // https://github.com/Shopify/flash-list/issues/2291
+        key={scrollResetKey}
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (
