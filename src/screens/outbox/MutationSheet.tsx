@@ -15,8 +15,8 @@ function DetailCard({ details }: { details: Detail[] }): ReactElement | null {
   if (details.length === 0) return null;
   return (
     <Card style={{ gap: SPACING.inline }}>
-      {details.map(({ label, value }, index) => (
-        <AmountLine key={index} label={label} value={value} isEmphasized={label === 'Total'} />
+      {details.map((detail, index) => (
+        <AmountLine key={index} {...detail} />
       ))}
     </Card>
   );
@@ -49,7 +49,7 @@ export function MutationSheet({ mutation, banner, ...sheet }: MutationSheetProps
       <DetailCard details={amounts} />
       {!isComplete && (
         <Text variant="caption">
-          Some of this change can’t be read. Ask the person who made it what it held.
+          {"Some of this change can't be read. Ask the person who made it what it held."}
         </Text>
       )}
     </Sheet>

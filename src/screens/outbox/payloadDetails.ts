@@ -18,6 +18,7 @@ import type { ReadablePayload } from './readablePayload';
 export interface Detail {
   label: string;
   value: string;
+  isEmphasized?: boolean;
 }
 
 export interface DescriptionContext {

@@ -114,7 +114,7 @@ export function listAmounts(
     { label: 'Discount', amount: Big(discount).neg() },
     { label: 'Tax', amount: totals?.tax ?? 0 },
     { label: 'Round-off', amount: totals?.roundOff ?? 0 },
-    { label: 'Total', amount: totals?.total ?? 0 },
+    { label: 'Total', amount: totals?.total ?? 0, isEmphasized: true },
     ...payments.map(({ method, amount }) => ({
       label: `Paid · ${PAYMENT_METHOD_LABELS[method]}`,
       amount,
@@ -126,5 +126,5 @@ export function listAmounts(
   ];
   return amounts
     .filter(({ amount }) => !Big(amount).eq(0))
-    .map(({ label, amount }) => ({ label, value: formatter.formatMoney(amount) }));
+    .map(({ amount, ...detail }) => ({ ...detail, value: formatter.formatMoney(amount) }));
 }

@@ -160,7 +160,7 @@ test('a rejected write with malformed content can still be marked handled', asyn
   });
 
   await pressControl(/See details/);
-  expect(screen.getByText(/can’t be read/)).toBeOnTheScreen();
+  expect(screen.getByText(/can't be read/)).toBeOnTheScreen();
   await pressControl('Mark handled');
   await pressControl('Mark handled');
 
