@@ -48,7 +48,7 @@ export function CodeScreen(): ReactElement {
 
   if (!email) return <Redirect href="/sign-in" />;
   return (
-    <SignInFrame title="Check your e-mail" message={`Enter the code we sent to ${email}`}>
+    <SignInFrame title="Check your e-mail" message={`Enter the code we sent to\n${email}`}>
       <VStack gap={8}>
         <MainCard>
           <CodeCells code={code} hasError={errorMessage !== null} onChange={changeCode} />

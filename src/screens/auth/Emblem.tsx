@@ -16,7 +16,7 @@ export function Emblem({ size }: { size: number }): ReactElement {
         </LinearGradient>
       </Defs>
       <Path
-        d="M68 52A18 18 0 0 0 32 52A18 18 0 0 0 68 52M68 37V74A18 18 0 0 1 34.4 83"
+        d="M68 52A18 18 0 0 0 32 52A18 18 0 0 0 68 52M68 34V74A18 18 0 0 1 34.4 83"
         fill="none"
         stroke={`url(#${id})`}
         strokeWidth={7}

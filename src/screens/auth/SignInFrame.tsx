@@ -12,9 +12,9 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Emblem } from './Emblem';
 
-const EMBLEM_SIZE = 96;
+const EMBLEM_SIZE = 104;
 const HALO_RADIUS = 380;
-const RING_RADII = [72, 132, 204, 288];
+const RING_RADII = [74, 132, 204, 288];
 /** Keeps the button below the field above the keyboard. */
 const KEYBOARD_CLEARANCE = 130;
 
@@ -69,7 +69,9 @@ export function SignInFrame({ title, message, children }: SignInFrameProps): Rea
       <VStack gap={24} justify="center" style={styles.body}>
         <View aria-hidden style={styles.emblem}>
           <Halo />
-          <Emblem size={EMBLEM_SIZE} />
+          <View>
+            <Emblem size={EMBLEM_SIZE} />
+          </View>
         </View>
         <VStack gap={6}>
           <Text variant="serif" align="center" role="heading" aria-label={title}>

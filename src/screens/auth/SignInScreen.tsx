@@ -41,7 +41,7 @@ export function SignInScreen(): ReactElement {
     },
   });
   return (
-    <SignInFrame title={greeting} message="Sign in to your shop, or open a new one.">
+    <SignInFrame title={greeting} message="Sign in, or open a new shop.">
       {state.status === 'signed_out' && state.reason && (
         <Banner tone="warning" {...EXPLANATIONS[state.reason]} />
       )}
@@ -57,7 +57,7 @@ export function SignInScreen(): ReactElement {
         {form.errorMessage !== undefined && <Banner tone="negative" message={form.errorMessage} />}
         <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
         <Text variant="caption" align="center">
-          No password. We e-mail you a 6-digit code.
+          No password. We send you a code.
         </Text>
       </MainCard>
     </SignInFrame>

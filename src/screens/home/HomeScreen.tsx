@@ -16,6 +16,7 @@ import { TileGrid } from '@/screens/more/TileGrid';
 import { AttentionBanners } from './AttentionBanners';
 import { GettingStarted } from './GettingStarted';
 import { getGreeting } from './greeting';
+import { LatestInvoices } from './LatestInvoices';
 import { SummaryCard } from './SummaryCard';
 import { TodayRates } from './TodayRates';
 
@@ -75,6 +76,7 @@ export function HomeScreen(): ReactElement {
       <AttentionBanners />
       <GettingStarted />
       <TileGrid destinations={listDestinations(canSell ? SELLER_TILES : STOCK_TILES, role)} />
+      {role === 'sales' && <LatestInvoices branchId={branch.id} />}
     </Screen>
   );
 }

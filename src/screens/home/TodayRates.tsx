@@ -51,7 +51,10 @@ export function TodayRates(): ReactElement {
     <Section
       title="Today's rates · per gram"
       accessory={
-        <Text variant="caption">{`Set ${formatter.formatDateTime(lastSetAtMs, 'HH:mm')}`}</Text>
+        <Text
+          variant="caption"
+          style={{ flexShrink: 0 }}
+        >{`Set ${formatter.formatDateTime(lastSetAtMs, 'HH:mm')}`}</Text>
       }
     >
       {onPress ? (

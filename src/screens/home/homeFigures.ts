@@ -2,6 +2,7 @@
 import { convertToGrams, convertToMilligrams } from '@/domain/decimals';
 import { deriveByChunk, filterByChunk, type Table } from '@/domain/table';
 import type { Item, Sale } from '@/domain/types';
+import { listTransfers } from '@/screens/transfers/transfers';
 
 interface StockTotal {
   itemCount: number;
@@ -36,10 +37,8 @@ export function calculateNetWeightSold(invoices: readonly Sale[]): string {
   return convertToGrams(lines.reduce((sum, line) => sum + convertToMilligrams(line.netWt), 0));
 }
 
-const listItemsInTransit = filterByChunk((item: Item) => item.status === 'in_transit');
-
 export function countIncomingItems(items: Table<Item>, branchId: string): number {
-  return listItemsInTransit(items).filter((item) => item.toBranchId === branchId).length;
+  return listTransfers(items, branchId).incoming.length;
 }
 
 const listOpenOrders = filterByChunk((sale: Sale) => sale.status === 'order');

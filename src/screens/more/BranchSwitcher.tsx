@@ -18,7 +18,7 @@ export function BranchSwitcher(): ReactElement {
     <>
       <Row
         title={branch.name}
-        subtitle={canSwitch ? 'Current branch · tap to switch' : 'Current branch'}
+        subtitle="Current branch"
         leading={<IconTile icon={Store} tone="gold" />}
         detail={canSwitch ? <Icon glyph={ChevronsUpDown} color="muted" size={18} /> : undefined}
         onPress={canSwitch ? () => setIsOpen(true) : undefined}

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.tile,
   },
-  label: { letterSpacing: -0.2 },
+  label: { fontSize: 11.5, letterSpacing: -0.15 },
 });

@@ -7,13 +7,17 @@ import { compareAlloys } from '@/domain/rates';
 import type { MetalRate } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 
-/** Rates in four columns, or fewer where the figures need the room. */
+/** With four columns, these counts would leave a nearly empty last row. */
+const THREE_COLUMN_COUNTS = [5, 6, 9];
+
+/** Rates in columns, which wrap early where the figures need the room. */
 export function RateStrip({ rates }: { rates: readonly MetalRate[] }): ReactElement {
   const formatter = useFormatter();
+  const minWidth = THREE_COLUMN_COUNTS.includes(rates.length) ? '33.3%' : '25%';
   return (
     <View style={styles.strip}>
       {[...rates].sort(compareAlloys).map((rate) => (
-        <View key={rate.id} accessible style={styles.cell}>
+        <View key={rate.id} accessible style={[styles.cell, { minWidth }]}>
           <Text variant="badge" color="gold">
             {formatPurityLabel(rate.metal, rate.purity)}
           </Text>
@@ -28,6 +32,6 @@ export function RateStrip({ rates }: { rates: readonly MetalRate[] }): ReactElem
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginRight: -10 },
-  cell: { minWidth: '25%', paddingRight: 10 },
+  cell: { paddingRight: 10 },
   figure: { fontSize: 17 },
 });

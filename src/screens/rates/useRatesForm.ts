@@ -119,7 +119,7 @@ export function useRatesForm(): RatesForm {
   function getHint(alloy: Alloy): string | undefined {
     const key = getRateKey(alloy);
     const source = suggestionSources[key];
-    if (source) return `Suggested from ${formatPurityLabel(source.metal, source.purity)}`;
+    if (source) return `Based on ${formatPurityLabel(source.metal, source.purity)}`;
     const rate = latestRates.get(key);
     if (!rate) return key === getRateKey(FINE_GOLD) ? 'Also prices old gold' : undefined;
     const when = todayRates.has(key) ? 'Now' : `${formatter.formatDate(rate.date, 'D MMM')}:`;

@@ -9,7 +9,8 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useBusiness, useMember } from '@/hooks/useReplica';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useIsOnline, useSyncState, useWorkspace } from '@/hooks/useWorkspace';
+import { useIsOnline, useLocalValue, useSyncState, useWorkspace } from '@/hooks/useWorkspace';
+import { PHOTO_ENTRIES } from '@/offline/photoQueue';
 import { confirmAction } from '@/stores/feedback';
 
 export function AccountSection(): ReactElement {
@@ -19,7 +20,10 @@ export function AccountSection(): ReactElement {
   const isOnline = useIsOnline();
   const business = useBusiness();
   const { email } = useMember();
-  const pendingCount = useSyncState((state) => state.pendingEntries.length);
+  const [photoEntries] = useLocalValue(PHOTO_ENTRIES);
+  const pendingCount =
+    useSyncState((state) => state.pendingEntries.length) +
+    photoEntries.filter((entry) => entry.status === 'queued').length;
 
   const [signOut] = useAsyncAction(async () => {
     const waitingChanges = formatter.formatCount(pendingCount, "change hasn't", "changes haven't");

@@ -56,14 +56,14 @@ function CurrencySheet({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 export function CurrencyRow(): ReactElement {
-  const label = formatCurrencyLabel(useBusiness().currency);
+  const { currency } = useBusiness();
   const isLocked = useReplica(isCurrencyLocked);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Row
         title="Currency"
-        subtitle={isLocked ? `${label}. Fixed, now that you trade in it` : label}
+        subtitle={isLocked ? `${currency} · can't change now` : formatCurrencyLabel(currency)}
         leading={<IconTile icon={Banknote} />}
         detail={isLocked ? <Icon glyph={Lock} color="muted" size={16} /> : undefined}
         onPress={isLocked ? undefined : () => setIsOpen(true)}

@@ -47,7 +47,11 @@ export function PricingSections({ currency }: { currency: string }): ReactElemen
             <Banner
               tone={taxBase === 'before_exchange' ? 'positive' : 'gold'}
               icon={taxBase === 'before_exchange' ? Check : Info}
-              message="Indian GST is charged before old gold is taken off."
+              message={
+                taxBase === 'before_exchange'
+                  ? 'This is right for Indian GST.'
+                  : 'Indian GST needs “Before old gold”.'
+              }
             />
           )}
         </Card>
