@@ -51,7 +51,7 @@ function useStockLabel(branchId: string | null): string {
     const weight =
       grossMilligrams < MILLIGRAMS_PER_KILOGRAM
         ? formatter.formatWeight(grams)
-        : `${formatter.formatNumber(Big(grams).div(1000), WEIGHT_SCALE)} kg`;
+        : `${formatter.formatNumber(Big(grams).div(1000), WEIGHT_SCALE)}\u00a0kg`;
     return `${formatter.formatNumber(items.length)} in stock · ${weight}`;
   }, [table, branchId, formatter]);
 }
