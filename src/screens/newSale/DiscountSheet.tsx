@@ -14,15 +14,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import { priceCart, type PricedCart } from './cartPricing';
 import { TotalLine } from './TotalLine';
-import type { CartHandle } from './useCart';
+import type { CartSheetProps } from './useCart';
 
 export function DiscountSheet({
   handle: { cart, context, updateCart },
   onClose,
-}: {
-  handle: CartHandle;
-  onClose: () => void;
-}): ReactElement {
+}: CartSheetProps): ReactElement {
   const formatter = useFormatter();
   const hasDiscount = Big(cart.discount).gt(0);
   const schema = z.object({

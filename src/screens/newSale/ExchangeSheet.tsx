@@ -23,15 +23,12 @@ import { ALLOY_SHAPE, DEFAULT_PURITIES, listPurityOptions } from '@/screens/shar
 
 import { requireFineGoldRate } from './cartPricing';
 import { TotalLine } from './TotalLine';
-import type { CartHandle } from './useCart';
+import type { CartSheetProps } from './useCart';
 
 export function ExchangeSheet({
   handle: { cart, context, updateCart },
   onClose,
-}: {
-  handle: CartHandle;
-  onClose: () => void;
-}): ReactElement {
+}: CartSheetProps): ReactElement {
   const formatter = useFormatter();
   const { locale, currencyScale } = formatter;
   const schema = z.object({

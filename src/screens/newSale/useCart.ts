@@ -24,6 +24,11 @@ export interface CartHandle {
   saveDraft: () => void;
 }
 
+export interface CartSheetProps {
+  handle: CartHandle;
+  onClose: () => void;
+}
+
 function usePricingContext(): PricingContext {
   const business = useBusiness();
   const items = useTable('items');
