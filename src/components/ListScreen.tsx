@@ -1,6 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  use,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,6 +35,21 @@ interface ListScreenProps<Entry> extends ScreenProps {
   scrollResetKey?: string;
 }
 
+const RowCountContext = createContext<RefObject<number>>({ current: 0 });
+
+/** FlashList throws on a layout event that arrives after its row has left the data. */
+function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
+  const rowCountRef = use(RowCountContext);
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (index < rowCountRef.current) onLayout?.(event);
+      }}
+    />
+  );
+}
+
 /** A screen with one card of divided rows, of which only the visible ones are mounted. */
 export function ListScreen<Entry extends { id: string }>({
   rows,
@@ -41,40 +64,50 @@ export function ListScreen<Entry extends { id: string }>({
   const paddingBottom = useContentBottomPadding(props);
   const refreshControl = useSyncRefreshControl();
   const surface = { backgroundColor: colors.card, borderColor: colors.divider };
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  const rowCountRef = useRef(rows.length);
+  useLayoutEffect(() => {
+    rowCountRef.current = rows.length;
+  }, [rows.length]);
+  useLayoutEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [scrollResetKey],
+  );
   return (
     <ScreenFrame {...props}>
-      <FlashList
-        // A reused list can throw on a late layout event for a row that a filter has removed:
-        // https://github.com/Shopify/flash-list/issues/2291
-        key={scrollResetKey}
-        data={rows}
-        keyExtractor={(row) => row.id}
-        renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.cell,
-              surface,
-              index === 0 && styles.first,
-              index === rows.length - 1 && styles.last,
-            ]}
-          >
-            {renderRow(item)}
-          </View>
-        )}
-        ListHeaderComponent={
-          listHeader ? <VStack style={styles.header}>{listHeader}</VStack> : null
-        }
-        ListFooterComponent={
-          listFooter ? <VStack style={styles.footer}>{listFooter}</VStack> : null
-        }
-        ListEmptyComponent={emptyState}
-        // The default would hide a new first row above the top edge.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
-      />
+      <RowCountContext value={rowCountRef}>
+        <FlashList
+          ref={listRef}
+          CellRendererComponent={ListCell}
+          data={rows}
+          keyExtractor={(row) => row.id}
+          renderItem={({ item, index }) => (
+            <View
+              style={[
+                styles.cell,
+                surface,
+                index === 0 && styles.first,
+                index === rows.length - 1 && styles.last,
+              ]}
+            >
+              {renderRow(item)}
+            </View>
+          )}
+          ListHeaderComponent={
+            listHeader ? <VStack style={styles.header}>{listHeader}</VStack> : null
+          }
+          ListFooterComponent={
+            listFooter ? <VStack style={styles.footer}>{listFooter}</VStack> : null
+          }
+          ListEmptyComponent={emptyState}
+          // The default would hide a new first row above the top edge.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          refreshControl={refreshControl}
+          contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
+        />
+      </RowCountContext>
     </ScreenFrame>
   );
 }
