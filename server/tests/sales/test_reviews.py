@@ -215,7 +215,7 @@ def test_rejected_payment_opens_a_case_with_its_content(owner):
 
     assert select_fields(case, "kind", "message") == (
         "write_rejected",
-        "A payment was not saved. That is more than the balance due of 63602.50.",
+        "A payment was not saved. That is more than the balance due of INR 63,602.50.",
     )
     assert json.loads(case["mutationJson"])["payload"] == payment
     assert owner.send_mutation("accept_review_case", {"caseId": case["id"]})["status"] == "ok"

@@ -35,6 +35,10 @@ class Business(SyncedModel):
     def currency_scale(self) -> int:
         return get_currency_scale(self.currency)
 
+    def format_money(self, amount: Decimal) -> str:
+        """For a message, which the server words without knowing the reader's locale."""
+        return f"{self.currency} {amount:,f}"
+
     def get_local_date(self, instant: datetime) -> date:
         return instant.astimezone(ZoneInfo(self.time_zone)).date()
 

@@ -114,7 +114,8 @@ def record_vendor_payment(context: WriteContext, payload: schemas.RecordVendorPa
     amount = context.require_money(payload.amount)
     amount_owed = order.received_value - order.paid
     if amount > amount_owed:
-        raise DomainError("overpayment", f"That is more than the {amount_owed} owed.")
+        message = f"That is more than the {context.business.format_money(amount_owed)} owed."
+        raise DomainError("overpayment", message)
     order.payments.append(
         VendorPayment(
             **context.get_entry_columns(),

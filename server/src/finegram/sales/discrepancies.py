@@ -40,7 +40,8 @@ def describe_rate_changes(context: WriteContext, payload: PostInvoice) -> Iterat
     for metal, purity, rate in dict.fromkeys(billed_rates):
         if rate not in require_rates(valid_rates, metal, purity):
             label = format_metal_label(metal, purity)
-            yield f"{label} was billed at {rate} a gram, which was not the rate at the time."
+            price = context.business.format_money(rate)
+            yield f"{label} was billed at {price} a gram, which was not the rate at the time."
 
 
 def find_price_discrepancy(

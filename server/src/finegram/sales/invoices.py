@@ -99,9 +99,10 @@ def void_invoice(context: WriteContext, payload: VoidInvoice) -> None:
     invoice.needs_review = invoice.paid != 0
     refresh_invoice_status(context, invoice)
     if invoice.needs_review:
+        difference = context.business.format_money(abs(invoice.paid))
         direction = "less" if invoice.paid > 0 else "more"
         message = (
-            f"Invoice {invoice.number} was voided with a refund of {abs(invoice.paid)} "
+            f"Invoice {invoice.number} was voided with a refund of {difference} "
             f"{direction} than had been paid."
         )
         open_case(context, Discrepancy("refund_mismatch", message), invoice.id)

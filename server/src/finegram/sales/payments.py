@@ -17,7 +17,8 @@ def add_payment(
     amount = context.require_money(amount)
     balance = invoice.total - invoice.paid
     if amount > balance:
-        raise DomainError("overpayment", f"That is more than the balance due of {balance}.")
+        message = f"That is more than the balance due of {context.business.format_money(balance)}."
+        raise DomainError("overpayment", message)
     invoice.payments.append(
         Payment(
             **context.get_entry_columns(),
