@@ -40,6 +40,5 @@ test('a long name, a large amount and a missing rate', async ({ openPhone }) => 
   await captureScreen(page, 'home/extremes');
   await setSwitches(page, { isOffline: true });
   await findText(page, 'Offline.').waitFor();
-  await findText(page, 'Metal rates').scrollIntoViewIfNeeded();
   await captureScreen(page, 'home/offline');
 });

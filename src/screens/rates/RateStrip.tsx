@@ -7,8 +7,8 @@ import { compareAlloys } from '@/domain/rates';
 import type { MetalRate } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 
-/** With four columns, these counts would leave a nearly empty last row. */
-const THREE_COLUMN_COUNTS = [5, 6, 9];
+/** Three columns leave fewer empty cells than four for these counts. */
+const THREE_COLUMN_COUNTS = [1, 2, 3, 5, 6, 9];
 
 /** Rates in columns, which wrap early where the figures need the room. */
 export function RateStrip({ rates }: { rates: readonly MetalRate[] }): ReactElement {
