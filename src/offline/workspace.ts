@@ -6,6 +6,7 @@ import type { DeviceServices } from '@/services/deviceServices';
 
 import { LiveSocket } from './liveSocket';
 import { LocalValues } from './localValues';
+import type { OutboxEntry } from './outbox';
 import { PhotoQueue } from './photoQueue';
 import { getMemberPrefix, removeValuesWithPrefix } from './storedValues';
 import { SyncEngine } from './syncEngine';
@@ -98,9 +99,12 @@ export class Workspace {
     }
     const mutationId = await this.engine.submitMutation(type, payload);
     await this.scheduler.requestSync();
-    const entry = this.engine.store
-      .getState()
-      .rejectedEntries.find(({ mutation }) => mutation.id === mutationId);
+    const { pendingEntries, rejectedEntries } = this.engine.store.getState();
+    const isSubmitted = (entry: OutboxEntry): boolean => entry.mutation.id === mutationId;
+    if (pendingEntries.some(isSubmitted) && !this.scheduler.store.getState().isOnline) {
+      throw new RuleError('interrupted', 'The connection dropped. This is sent when it returns.');
+    }
+    const entry = rejectedEntries.find(isSubmitted);
     if (!entry?.rejection) return;
     await this.engine.dismissRejection(entry);
     throw new RuleError(entry.rejection.code, entry.rejection.message);
