@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { MissingRowScreen } from '@/components/History';
@@ -14,6 +14,12 @@ export function withOrder(Component: ComponentType<OrderProps>): ComponentType {
   return function OrderRoute(): ReactElement {
     const lookup = useRowLookup('purchaseOrders', useLocalSearchParams<{ id: string }>().id);
     if (!lookup.row) return <MissingRowScreen noun="Order" lookup={lookup} />;
-    return <Component order={lookup.row} />;
+    return (
+      <>
+        {/* React retries frozen screens endlessly once a form above them turns on its discard guard. */}
+        <Stack.Screen options={{ freezeOnBlur: false }} />
+        <Component order={lookup.row} />
+      </>
+    );
   };
 }
