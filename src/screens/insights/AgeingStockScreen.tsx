@@ -13,10 +13,11 @@ import {
   sortByAcquisitionDate,
   sumNetWeight,
 } from '@/domain/insightsStock';
+import { calculateNetWeight } from '@/domain/pricing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 
-import { ItemRow } from '../shared/ItemRow';
+import { ItemRow } from '@/screens/shared/ItemRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';
 
@@ -45,6 +46,7 @@ export function AgeingStockScreen(): ReactElement {
       renderRow={(item) => (
         <ItemRow
           item={item}
+          value={formatter.formatWeight(calculateNetWeight(item))}
           detail={
             <Badge
               tone="warning"

@@ -12,8 +12,9 @@ import { getBranchName } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 
-import { LotRow } from '../lots/LotRow';
-import { ItemRow } from '../shared/ItemRow';
+import { LotRow } from '@/screens/lots/LotRow';
+import { compareLots } from '@/screens/lots/lotSummary';
+import { ItemRow } from '@/screens/shared/ItemRow';
 import { describeHolding, NoStockState } from './HoldingRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';
@@ -26,7 +27,10 @@ export function HoldingScreen(): ReactElement {
   const { holdingId } = useLocalSearchParams<{ holdingId?: string }>();
   const holding = useStockOnHand(branchId).holdings.find(({ id }) => id === holdingId);
   const rows = useMemo(
-    () => (holding ? [...holding.lots, ...sortByAcquisitionDate(holding.items)] : []),
+    () =>
+      holding
+        ? [...[...holding.lots].sort(compareLots), ...sortByAcquisitionDate(holding.items)]
+        : [],
     [holding],
   );
   const emptyState = <NoStockState title="None on hand" />;

@@ -148,12 +148,31 @@ test('the chosen branch carries through to the pieces behind gold on hand', asyn
   expect(screen.queryByText('Lotus ring')).toBeNull();
 });
 
+test('the lots behind a purity are in name order', async () => {
+  const descriptions = ['Test wire', 'Test bar', 'Test solder', 'Test grain'];
+  const rawLots = descriptions.map((description) => createTestLot({ id: createId(), description }));
+  await renderApp({ path: `${path}/gold`, rows: { rawLots } });
+
+  await pressControl(/24K gold/);
+
+  const listedNames = screen.getAllByText(/^Test /).map((element) => element.props.children);
+  expect(listedNames).toEqual(['Test bar', 'Test grain', 'Test solder', 'Test wire']);
+});
+
 test('ageing stock opens its pieces with their ages', async () => {
   await renderApp({ path, rows: { items: [createTestItem({ acquiredOn: '2026-01-11' })] } });
 
   await pressControl(/^Ageing stock, 1 piece/);
 
   expect(screen.getByText('365 days')).toBeOnTheScreen();
+});
+
+test('an ageing item shows its net weight, like the total above it', async () => {
+  const items = [createTestItem({ acquiredOn: '2026-01-11' })];
+
+  await renderApp({ path: `${path}/ageing`, rows: { items } });
+
+  expect(getButton(/Lotus ring/)).toHaveTextContent(/9\.500\sg/);
 });
 
 test('vendor dues opens the orders with an amount owed', async () => {

@@ -17,7 +17,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useReplica, useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 
-import { PAYMENT_METHOD_ICONS } from '../shared/Payments';
+import { listBranchOptions } from '@/screens/shared/BranchField';
+import { PAYMENT_METHOD_ICONS } from '@/screens/shared/Payments';
 import { FigureTiles } from './FigureTiles';
 import { SalesCard } from './SalesCard';
 import { TopCategories } from './TopCategories';
@@ -42,10 +43,7 @@ function BranchButton(): ReactElement | null {
       {isOpen && (
         <OptionSheet
           title="Show figures for"
-          options={[
-            { value: '', label: 'All branches' },
-            ...branches.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={[{ value: '', label: 'All branches' }, ...listBranchOptions(branches)]}
           value={branchId ?? ''}
           onSelect={(value) => router.setParams({ branchId: value })}
           onClose={() => setIsOpen(false)}

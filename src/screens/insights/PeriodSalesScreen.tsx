@@ -15,7 +15,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 
-import { SaleRow } from '../shared/SaleRow';
+import { SaleRow } from '@/screens/shared/SaleRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope } from './useInsightsScope';
 

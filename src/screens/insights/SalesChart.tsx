@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { calculateDateTicks, calculateValueTicks } from './chartAxes';
 
 const CHART_HEIGHT = 160;
-const PLOT_INSETS = { left: 44, right: 14, top: 10, bottom: 26 };
+const PLOT_INSETS = { left: 44, right: 22, top: 10, bottom: 26 };
 const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 20;
 

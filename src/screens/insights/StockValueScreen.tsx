@@ -16,7 +16,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useTodayRates } from '@/hooks/useToday';
 
-import { LotRow } from '../lots/LotRow';
+import { LotRow } from '@/screens/lots/LotRow';
+import { compareLots } from '@/screens/lots/lotSummary';
 import { HoldingRow, NoStockState } from './HoldingRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';
@@ -96,7 +97,7 @@ export function StockValueScreen(): ReactElement {
                 detail="as entered"
               />
             )}
-            {stock.nonMetalLots.map((lot) => (
+            {[...stock.nonMetalLots].sort(compareLots).map((lot) => (
               <LotRow
                 key={lot.id}
                 lot={lot}

@@ -11,8 +11,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 
-import { PAYMENT_METHOD_OPTIONS, PaymentRow } from '../shared/Payments';
-import { getBuyerName } from '../shared/SaleRow';
+import { PAYMENT_METHOD_OPTIONS, PaymentRow } from '@/screens/shared/Payments';
+import { getBuyerName } from '@/screens/shared/SaleRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope } from './useInsightsScope';
 

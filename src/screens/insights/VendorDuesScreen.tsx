@@ -9,7 +9,7 @@ import { calculateAmountOwed } from '@/domain/purchasing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 
-import { PurchaseOrderRow } from '../shared/PurchaseOrderRow';
+import { formatPurchaseOrderNumber, PurchaseOrderRow } from '@/screens/shared/PurchaseOrderRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope } from './useInsightsScope';
 
@@ -36,6 +36,8 @@ export function VendorDuesScreen(): ReactElement {
       renderRow={(order) => (
         <PurchaseOrderRow
           order={order}
+          // The default's "due" date is for the goods, and would read here as the payment's.
+          subtitle={formatPurchaseOrderNumber(order)}
           value={formatter.formatMoney(calculateAmountOwed(order))}
           detail={`of ${formatter.formatMoney(order.receivedValue, 0)}`}
         />

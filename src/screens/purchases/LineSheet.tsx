@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Chip, ChipRow } from '@/components/Chip';
 import { AmountLine } from '@/components/Figures';
 import { FieldRow } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/Form';
@@ -9,7 +8,7 @@ import { SegmentedControl } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { listOptions } from '@/domain/labels';
-import { deriveLotId, formatLotName } from '@/domain/lots';
+import { deriveLotId } from '@/domain/lots';
 import { calculatePurchaseValue } from '@/domain/purchasing';
 import type { RawLot } from '@/domain/types';
 import { type AppForm, useAppForm } from '@/hooks/useAppForm';
@@ -17,14 +16,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 
 import { listCategories } from '../items/itemFacets';
+import { filterLots } from '../lots/lotSummary';
 import { AlloyFields } from '../shared/AlloyFields';
-import {
-  createLineDefaults,
-  createLineSchema,
-  hasAlloy,
-  type LineFormValues,
-  suggestLots,
-} from './lineForm';
+import { LotChips } from '../shared/LotChips';
+import { createLineDefaults, createLineSchema, hasAlloy, type LineFormValues } from './lineForm';
 import { type LineInput, type LineKind, UNIT_BY_LINE_KIND } from './purchaseLines';
 
 type LineForm = AppForm<LineFormValues, LineInput>;
@@ -63,7 +58,11 @@ function LotFields({ form, kind, branchId }: LotFieldsProps): ReactElement {
   const description = text.trim();
   const alloy = hasAlloy(kind) ? { metal, purity: Number(purity) } : { metal: null, purity: null };
   const targetLot = lots.get(deriveLotId({ branchId, kind, description, ...alloy }));
-  const suggestions = suggestLots(lots, branchId, kind, targetLot ? '' : description);
+  const suggestions = filterLots(lots.getAll(), {
+    branchId,
+    kind,
+    query: targetLot ? '' : description,
+  });
 
   function selectLot(lot: RawLot): void {
     const options = { shouldDirty: true, shouldValidate: true };
@@ -91,19 +90,7 @@ function LotFields({ form, kind, branchId }: LotFieldsProps): ReactElement {
         placeholder={LOT_PLACEHOLDERS[kind]}
         hint={getHint()}
       />
-      {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map((lot) => (
-            <Chip
-              key={lot.id}
-              role="radio"
-              label={formatLotName(lot)}
-              isSelected={lot === targetLot}
-              onPress={() => selectLot(lot)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <LotChips lots={suggestions} selectedLot={targetLot} onSelect={selectLot} />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { SearchField } from '@/components/SearchField';
 import { sumDecimals } from '@/domain/decimals';
 import { calculateVendorDues, isPurchaseOrderOpen } from '@/domain/purchasing';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasHistory } from '@/hooks/useHasHistory';
 import { useHistory } from '@/hooks/useHistory';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
@@ -43,7 +44,8 @@ export function PurchasesScreen(): ReactElement {
   const amountOwed = sumDecimals(Array.from(calculateVendorDues(orders).values()));
   const summary = `${formatter.formatNumber(openCount)} open · ${formatter.formatMoney(amountOwed, 0)} owed`;
   const hasOrders = history.rows.length > 0;
-  const mayHaveOlderOrders = vendors.getAll().some((vendor) => vendor.purchaseOrderCount > 0);
+  const mayHaveOlderOrders =
+    useHasHistory() && vendors.getAll().some((vendor) => vendor.purchaseOrderCount > 0);
 
   function clearFilters(): void {
     setQuery('');
@@ -71,9 +73,8 @@ export function PurchasesScreen(): ReactElement {
       rows={rows}
       renderRow={(order) => <PurchaseOrderRow order={order} />}
       listFooter={
-        (hasOrders ? filter.hasHistory : mayHaveOlderOrders) && (
-          <HistoryFooter history={history} noun="orders" />
-        )
+        mayHaveOlderOrders &&
+        (filter.hasHistory || !hasOrders) && <HistoryFooter history={history} noun="orders" />
       }
       emptyState={
         hasOrders ? (

@@ -10,13 +10,10 @@ import {
 } from '@/domain/fieldSchemas';
 import type { Formatter } from '@/domain/formatter';
 import { createId } from '@/domain/ids';
-import type { Table } from '@/domain/table';
-import type { Metal, RawLot } from '@/domain/types';
+import type { Metal } from '@/domain/types';
 
 import { ALLOY_SHAPE, DEFAULT_PURITIES } from '../shared/AlloyFields';
 import { getQuantityLimits, type LineInput, type LineKind } from './purchaseLines';
-
-const MAX_SUGGESTED_LOTS = 12;
 
 export interface LineFormValues {
   id: string;
@@ -73,20 +70,4 @@ export function createLineDefaults(
     qtyOrdered: formatNumber(line?.qtyOrdered),
     unitCost: formatNumber(line?.unitCost),
   };
-}
-
-/** The branch's lots of `kind` whose description contains `text`. */
-export function suggestLots(
-  lots: Table<RawLot>,
-  branchId: string,
-  kind: LineKind,
-  text: string,
-): RawLot[] {
-  const searchText = text.trim().toLowerCase();
-  return lots
-    .getAll()
-    .filter((lot) => lot.branchId === branchId && lot.kind === kind)
-    .filter((lot) => lot.description.toLowerCase().includes(searchText))
-    .sort((left, right) => left.description.localeCompare(right.description))
-    .slice(0, MAX_SUGGESTED_LOTS);
 }

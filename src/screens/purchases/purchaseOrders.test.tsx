@@ -4,6 +4,7 @@ import type { PurchaseOrder } from '@/domain/types';
 import { deriveLotId } from '@/domain/lots';
 import {
   BRANCH_ID,
+  createTestBusiness,
   createTestLot,
   createTestPurchaseLine,
   createTestPurchaseOrder,
@@ -77,7 +78,8 @@ describe('list', () => {
     const routes = {
       'GET /history/purchase-orders': () => ({ rows: [olderOrder], nextAfter: null }),
     };
-    await renderApp({ path: '/purchases', rows, routes });
+    const businesses = [createTestBusiness({ createdAt: '2026-01-01T00:00:00.000Z' })];
+    await renderApp({ path: '/purchases', rows: { ...rows, businesses }, routes });
 
     await pressControl('Show older orders');
 
