@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { MissingRowScreen } from '@/components/History';
@@ -14,12 +14,6 @@ export function withOrder(Component: ComponentType<OrderProps>): ComponentType {
   return function OrderRoute(): ReactElement {
     const lookup = useRowLookup('purchaseOrders', useLocalSearchParams<{ id: string }>().id);
     if (!lookup.row) return <MissingRowScreen noun="Order" lookup={lookup} />;
-    return (
-      <>
-        {/* React retries frozen screens endlessly once a form above them turns on its discard guard. */}
-        <Stack.Screen options={{ freezeOnBlur: false }} />
-        <Component order={lookup.row} />
-      </>
-    );
+    return <Component order={lookup.row} />;
   };
 }
