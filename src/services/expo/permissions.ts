@@ -4,11 +4,21 @@ import type { DevicePermission, PermissionState } from '../deviceServices';
 
 type PermissionCall = () => Promise<PermissionResponse>;
 
-async function readState(call: PermissionCall): Promise<PermissionState> {
-  const { status } = await call();
-  return status;
-}
-
+/**
+ * Android also reports `denied` once an "Only this time" grant has expired, and can then show its
+ * dialog again. That state counts as `undetermined` until the user refuses in this run of the app.
+ */
 export function createPermission(get: PermissionCall, request: PermissionCall): DevicePermission {
-  return { getPermission: () => readState(get), requestPermission: () => readState(request) };
+  let isRefused = false;
+  return {
+    getPermission: async (): Promise<PermissionState> => {
+      const { status, granted, canAskAgain } = await get();
+      return !granted && canAskAgain && !isRefused ? 'undetermined' : status;
+    },
+    requestPermission: async (): Promise<PermissionState> => {
+      const { status, granted } = await request();
+      isRefused = !granted;
+      return status;
+    },
+  };
 }
