@@ -9,7 +9,9 @@ function readApiUrl(): string {
   const apiUrl = process.env.FINEGRAM_API_URL ?? '';
   const isDevelopment = process.env.NODE_ENV === 'development';
   if (!(isDevelopment ? /^https?:\/\// : /^https:\/\//).test(apiUrl)) {
-    throw new Error(`FINEGRAM_API_URL must be the server's https:// address, but is "${apiUrl}"`);
+    throw new Error(
+      `FINEGRAM_API_URL must be the server's https:// address, but is "${apiUrl}". Set it in the environment or in .env. An http:// address needs NODE_ENV=development.`,
+    );
   }
   return apiUrl.replace(/\/+$/, '');
 }
@@ -41,13 +43,15 @@ const config: ExpoConfig = {
     package: 'app.finegram',
     // A restored backup would bring back a stale outbox and rows of a business.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: PAGE_COLOR },
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The app's text is English, so a phone set to Arabic or Urdu must not mirror its layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -75,6 +79,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Finegram records where stock was moved, sold or counted.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // expo-location links Core Motion, and the App Store rejects that without this text.
+        motionUsagePermission: 'Finegram does not read your motion activity.',
       },
     ],
   ],

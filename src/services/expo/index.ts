@@ -27,6 +27,9 @@ const storage: KeyValueStorage = {
   },
 };
 
+/** By default an iOS backup would carry the session token to another phone. */
+const SECRET_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
 function readLocale(): DeviceLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
@@ -46,7 +49,7 @@ export function createExpoServices(): DeviceServices {
     storage,
     secureStore: {
       readSecret: (key) => SecureStore.getItemAsync(key),
-      writeSecret: (key, value) => SecureStore.setItemAsync(key, value),
+      writeSecret: (key, value) => SecureStore.setItemAsync(key, value, SECRET_OPTIONS),
       deleteSecret: (key) => SecureStore.deleteItemAsync(key),
     },
     locale: readLocale(),
