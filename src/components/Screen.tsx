@@ -1,9 +1,27 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, use, useState } from 'react';
-import { RefreshControl, type RefreshControlProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useRef,
+  useState,
+} from 'react';
+import {
+  RefreshControl,
+  type RefreshControlProps,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
+import { ScrollToFieldContext, useScrollToField } from '@/hooks/useScrollToField';
 import { useTheme } from '@/hooks/useTheme';
 import { WorkspaceContext } from '@/hooks/useWorkspace';
 
@@ -12,8 +30,8 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { VStack } from './Stack';
 import { SyncBanner } from './SyncBanner';
 
-/** Keeps a focused field, and the error below it, clear of a footer that rides on the keyboard. */
-const KEYBOARD_CLEARANCE = 130;
+/** The space below a focused input's caret, for the rest of its frame and its error. */
+const FIELD_CLEARANCE = 48;
 
 /** The page colour and the glow, below the status bar. */
 export function Page({ children }: PropsWithChildren): ReactElement {
@@ -41,9 +59,10 @@ export function ScreenFrame({
   toolbar,
   footer,
   isForm,
+  onFooterLayout,
   children,
   ...header
-}: PropsWithChildren<ScreenProps>): ReactElement {
+}: PropsWithChildren<ScreenProps & { onFooterLayout?: ViewProps['onLayout'] }>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSignedIn = use(WorkspaceContext) !== null;
@@ -59,6 +78,7 @@ export function ScreenFrame({
         <KeyboardStickyView enabled={Boolean(isForm)} offset={{ opened: bottomInset }}>
           <VStack
             gap={10}
+            onLayout={onFooterLayout}
             style={[
               styles.footer,
               {
@@ -104,16 +124,27 @@ export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | und
 export function Screen({ children, ...props }: PropsWithChildren<ScreenProps>): ReactElement {
   const paddingBottom = useContentBottomPadding(props);
   const refreshControl = useSyncRefreshControl();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToField = useScrollToField(scrollRef, contentRef);
   return (
-    <ScreenFrame {...props}>
+    <ScreenFrame
+      {...props}
+      onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        ref={scrollRef}
+        // A form's footer sits on top of the keyboard.
+        bottomOffset={FIELD_CLEARANCE + (props.isForm ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={props.isForm ? undefined : refreshControl}
         style={styles.fill}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={styles.grow}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </KeyboardAwareScrollView>
     </ScreenFrame>
   );
@@ -121,6 +152,7 @@ export function Screen({ children, ...props }: PropsWithChildren<ScreenProps>): 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   toolbar: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.section },
   content: { flexGrow: 1, gap: SPACING.section, paddingHorizontal: SPACING.gutter, paddingTop: 2 },
   footer: {

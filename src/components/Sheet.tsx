@@ -1,6 +1,20 @@
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
+import {
+  type HostInstance,
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -11,6 +25,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SPACING } from '@/constants/theme';
+import { ScrollToFieldContext, useScrollToField } from '@/hooks/useScrollToField';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './Button';
@@ -28,6 +43,27 @@ export interface SheetProps extends PropsWithChildren {
   toolbar?: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+}
+
+function SheetContent({ children }: PropsWithChildren): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToField = useScrollToField(scrollRef, contentRef);
+  useEffect(() => {
+    // The keyboard shrinks the scroll view, which can leave the focused input below its edge.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const input: HostInstance | null = TextInput.State.currentlyFocusedInput();
+      if (input && contentRef.current?.contains(input)) scrollToField(input);
+    });
+    return () => subscription.remove();
+  }, [scrollToField]);
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={[styles.padded, styles.content]}>
+        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+      </View>
+    </ScrollView>
+  );
 }
 
 /** A bottom sheet. Mount it to open it: `{isOpen && <Sheet … />}`. */
@@ -91,12 +127,7 @@ export function Sheet({
             <IconButton icon={X} label="Close" onPress={onClose} />
           </HStack>
           {toolbar && <View style={styles.padded}>{toolbar}</View>}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.padded, styles.content]}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           {footer && <VStack style={styles.padded}>{footer}</VStack>}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -10,6 +10,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { HEIGHTS, RADII } from '@/constants/theme';
 import { addDays, parseDate } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useScrollOnFocus } from '@/hooks/useScrollToField';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from '../Button';
@@ -113,10 +114,11 @@ export function DateField<Values extends FieldValues, Output>({
   ...range
 }: FieldProps<Values, Output> & DateRange): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const layoutRef = useScrollOnFocus(field.ref);
   const dateText = useFormatter().formatDate(field.value, 'ddd D MMM YYYY');
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldLayout ref={layoutRef} label={label} hint={hint} error={fieldState.error?.message}>
       <Touchable
         aria-label={`${label}, ${dateText}`}
         onPress={() => {

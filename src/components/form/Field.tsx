@@ -1,6 +1,6 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, type View, type ViewProps } from 'react-native';
 
 import { HEIGHTS, RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,15 +17,16 @@ export interface FieldProps<Values extends FieldValues, Output> {
 }
 
 interface FieldLayoutProps extends PropsWithChildren {
+  ref?: Ref<View>;
   label: string;
   hint?: string;
   error?: string;
 }
 
 /** The label above a control, and its hint or error below. */
-export function FieldLayout({ label, hint, error, children }: FieldLayoutProps): ReactElement {
+export function FieldLayout({ ref, label, hint, error, children }: FieldLayoutProps): ReactElement {
   return (
-    <VStack gap={6}>
+    <VStack ref={ref} collapsable={false} gap={6}>
       <Text variant="captionBold" aria-hidden>
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { HEIGHTS, RADII } from '@/constants/theme';
 import type { Option } from '@/domain/labels';
+import { useScrollOnFocus } from '@/hooks/useScrollToField';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Text } from '../Text';
@@ -62,8 +63,9 @@ export function SegmentedField<Values extends FieldValues, Output>(
 ): ReactElement {
   const { control, name, label, hint, options } = props;
   const { field, fieldState } = useController({ control, name });
+  const layoutRef = useScrollOnFocus(field.ref);
   return (
-    <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldLayout ref={layoutRef} label={label} hint={hint} error={fieldState.error?.message}>
       <SegmentedControl
         label={label}
         options={options}

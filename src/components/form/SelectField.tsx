@@ -6,6 +6,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
 import type { Option } from '@/domain/labels';
+import { useScrollOnFocus } from '@/hooks/useScrollToField';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from '../Button';
@@ -31,6 +32,7 @@ export function SelectField<Values extends FieldValues, Output>(
   const { control, name, label, hint, options, placeholder = 'Choose' } = props;
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
+  const layoutRef = useScrollOnFocus(field.ref);
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const selected = options.find((option) => option.value === field.value);
   const isWheel = Platform.OS === 'ios';
@@ -41,6 +43,8 @@ export function SelectField<Values extends FieldValues, Output>(
       prompt={label}
       selectedValue={selected?.value ?? ''}
       onValueChange={(value) => {
+        // Android also reports a tap on the option that is already selected.
+        if (value === field.value) return;
         field.onChange(value);
         props.onSelect?.(value);
       }}
@@ -64,7 +68,7 @@ export function SelectField<Values extends FieldValues, Output>(
   );
 
   return (
-    <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldLayout ref={layoutRef} label={label} hint={hint} error={fieldState.error?.message}>
       {isWheel ? (
         <Touchable
           role="combobox"
@@ -98,6 +102,13 @@ export function SelectField<Values extends FieldValues, Output>(
 
 const styles = StyleSheet.create({
   // The picker's own closed state cannot be themed, so it lies over the frame and takes the tap.
-  transparentPicker: { position: 'absolute', inset: 0, width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  transparentPicker: {
+    position: 'absolute',
+    inset: 0,
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+  },
   value: { fontSize: 16 },
 });

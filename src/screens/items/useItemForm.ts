@@ -34,14 +34,11 @@ export function useItemForm({ initialValues, onSubmit, onSaved }: ItemFormOption
   const [defaultValues] = useState(() =>
     createItemDefaults({ makingMode, branchId: branch.id, acquiredOn: today, ...initialValues }),
   );
-  const form = useAppForm({
+  return useAppForm({
     schema,
     defaultValues,
     onSubmit: (output) => onSubmit(output, schema.safeParse(defaultValues).data),
     onSaved,
     fieldByErrorCode: { duplicate_sku: 'sku', duplicate_barcode: 'barcode' },
   });
-  // A picker cannot take focus, so nothing would scroll to its error if it is the only one.
-  const isOnlyCategoryInvalid = Object.keys(form.formState.errors).join() === 'category';
-  return isOnlyCategoryInvalid ? { ...form, errorMessage: 'This piece needs a category.' } : form;
 }
