@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect } from 'react';
@@ -8,11 +9,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Screen';
 import { VStack } from '@/components/Stack';
 
-/** Retrying mounts the navigator again, which starts from Home. */
+/** It renders outside the theme provider, so it is dark. Retrying starts again from Home. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(hideSplashScreen, []);
   return (
     <Page>
+      <StatusBar style="light" />
       <VStack fill justify="center">
         <EmptyState
           icon={TriangleAlert}

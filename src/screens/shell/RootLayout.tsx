@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -43,26 +43,29 @@ export function RootLayout(): ReactElement | null {
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
   // Sign-in is always dark.
   const theme = scheme === 'dark' || status === 'signed_out' ? DARK_THEME : LIGHT_THEME;
+  // Navigators paint this behind each screen, and between screens during a transition.
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: { ...DefaultTheme.colors, background: theme.colors.page },
+  };
   return (
     <ThemeContext value={theme}>
       <KeyboardProvider>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: theme.colors.page },
-          }}
-        >
-          <Stack.Protected guard={status === 'signed_in'}>
-            <Stack.Screen name="(workspace)" />
-          </Stack.Protected>
-          <Stack.Protected guard={status === 'needs_setup'}>
-            <Stack.Screen name="setup" />
-          </Stack.Protected>
-          <Stack.Protected guard={status === 'signed_out'}>
-            <Stack.Screen name="sign-in" />
-          </Stack.Protected>
-        </Stack>
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={status === 'signed_in'}>
+              <Stack.Screen name="(workspace)" />
+            </Stack.Protected>
+            <Stack.Protected guard={status === 'needs_setup'}>
+              <Stack.Screen name="setup" />
+            </Stack.Protected>
+            <Stack.Protected guard={status === 'signed_out'}>
+              <Stack.Screen name="sign-in" />
+            </Stack.Protected>
+          </Stack>
+        </ThemeProvider>
         <FeedbackHost />
       </KeyboardProvider>
     </ThemeContext>

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { HasTabContext } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { usePermission } from '@/hooks/useReplica';
@@ -30,9 +31,13 @@ type TabName = keyof typeof TABS;
 const SELLER_TABS: TabName[] = ['index', 'sales', 'inventory', 'customers', 'more'];
 const STOCK_TABS: TabName[] = ['index', 'inventory', 'purchases', 'vendors', 'more'];
 
+function useTabNames(): TabName[] {
+  return usePermission('sell') ? SELLER_TABS : STOCK_TABS;
+}
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors, tints } = useTheme();
-  const tabNames = usePermission('sell') ? SELLER_TABS : STOCK_TABS;
+  const tabNames = useTabNames();
   // A list that has no tab for this role belongs to More.
   const activeName = tabNames.find((name) => name === state.routes[state.index]?.name) ?? 'more';
   const surface = {
@@ -75,16 +80,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function TabLayout(): ReactElement {
-  const { colors } = useTheme();
+  const tabNames = useTabNames();
   return (
     <Tabs
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{
-        headerShown: false,
-        freezeOnBlur: true,
-        sceneStyle: { backgroundColor: colors.page },
-      }}
+      screenLayout={({ route, children }) => (
+        <HasTabContext value={tabNames.some((name) => name === route.name)}>
+          {children}
+        </HasTabContext>
+      )}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="index" />
     </Tabs>

@@ -6,7 +6,6 @@ import { useForeground } from '@/hooks/useForeground';
 import { FormatterContext } from '@/hooks/useFormatter';
 import { useBusiness } from '@/hooks/useReplica';
 import { useRuntime, useSessionState } from '@/hooks/useRuntime';
-import { useTheme } from '@/hooks/useTheme';
 import { useSyncState, useWorkspace, WorkspaceContext } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/feedback';
 
@@ -27,19 +26,12 @@ function useRejectionToasts(): void {
 }
 
 function BusinessStack(): ReactElement {
-  const { colors } = useTheme();
   const { locale } = useRuntime().services;
   const business = useBusiness();
   const formatter = useMemo(() => new Formatter(locale, business), [locale, business]);
   return (
     <FormatterContext value={formatter}>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          freezeOnBlur: true,
-          contentStyle: { backgroundColor: colors.page },
-        }}
-      />
+      <Stack screenOptions={{ headerShown: false }} />
     </FormatterContext>
   );
 }
