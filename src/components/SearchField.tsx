@@ -13,8 +13,9 @@ import { HStack } from './Stack';
 import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
-  /** The placeholder, which also names the field for screen readers. */
+  /** Names the field for screen readers, and is the default `placeholder`. */
   label: string;
+  placeholder?: string;
   value: string;
   onChange: (value: string) => void;
   /** Called by the keyboard's search key, and by a hardware scanner's Enter. */
@@ -25,6 +26,7 @@ interface SearchFieldProps {
 
 export function SearchField({
   label,
+  placeholder = label,
   value,
   onChange,
   onSubmit,
@@ -41,7 +43,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={() => onSubmit?.()}
