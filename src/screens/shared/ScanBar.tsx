@@ -17,13 +17,12 @@ interface ScanBarProps {
   onChangeQuery: (query: string) => void;
   /** Takes a scanned code, or typed text on Enter. Returns whether it was accepted. */
   onCode: (code: string) => boolean;
-  label?: string;
   startsScanning?: boolean;
 }
 
 /** A search field beside a Scan button, which opens a camera panel below them. */
 export function ScanBar(props: ScanBarProps): ReactElement {
-  const { query, onChangeQuery, onCode, label = 'Name, SKU or barcode' } = props;
+  const { query, onChangeQuery, onCode } = props;
   const { colors, tints } = useTheme();
   const [isScanning, setIsScanning] = useState(props.startsScanning ?? false);
 
@@ -36,7 +35,8 @@ export function ScanBar(props: ScanBarProps): ReactElement {
       <HStack>
         <VStack fill>
           <SearchField
-            label={label}
+            label="Name, SKU or barcode"
+            placeholder="Name or code"
             value={query}
             onChange={onChangeQuery}
             onSubmit={submitQuery}
