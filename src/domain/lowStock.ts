@@ -1,7 +1,6 @@
 /** Categories and lots at or below their reorder level. */
 import Big from 'big.js';
 
-import { DEFAULT_CATEGORIES } from './labels';
 import { deriveByChunk, type Table } from './table';
 import type { Branch, Item, RawLot } from './types';
 
@@ -43,17 +42,6 @@ export function listCategoryLevels(items: Table<Item>, branch: Branch): Category
     inStockCount,
     reorderLevel: reorderLevels.get(category) ?? DEFAULT_REORDER_LEVEL,
   })).sort((left, right) => left.category.localeCompare(right.category));
-}
-
-/** The default categories, then the business's own. */
-export function listCategories(items: Table<Item>): string[] {
-  const usedCategories = new Set<string>();
-  for (const countsByBranch of countItemsByChunk(items)) {
-    countsByBranch.forEach((counts) => {
-      counts.forEach((_, category) => usedCategories.add(category));
-    });
-  }
-  return [...new Set([...DEFAULT_CATEGORIES, ...[...usedCategories].sort()])];
 }
 
 export function isLotLow(lot: RawLot): boolean {

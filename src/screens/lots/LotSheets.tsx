@@ -13,10 +13,10 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import {
-  DESTINATION_SCHEMA,
-  DestinationField,
+  BRANCH_ID_SCHEMA,
+  BranchField,
   useDefaultDestinationId,
-} from '@/screens/transfers/DestinationField';
+} from '@/screens/shared/BranchField';
 import { showToast } from '@/stores/feedback';
 
 import {
@@ -27,7 +27,7 @@ import {
 } from './lotForms';
 import { formatSignedQuantity } from './lotMovements';
 
-export interface LotSheetProps {
+interface LotSheetProps {
   lot: RawLot;
   onClose: () => void;
 }
@@ -84,7 +84,7 @@ export function IssueLotSheet({ lot, onClose }: LotSheetProps): ReactElement {
         control={form.control}
         name="note"
         label="Issued to"
-        placeholder="Goldsmith or workshop, and the job"
+        placeholder="Goldsmith and job"
         onSubmit={form.submit}
       />
     </FormSheet>
@@ -98,7 +98,7 @@ export function MoveLotSheet({ lot, onClose }: LotSheetProps): ReactElement {
   const form = useAppForm({
     schema: z.object({
       qty: createQuantitySchema(formatter, lot.unit),
-      toBranchId: DESTINATION_SCHEMA,
+      toBranchId: BRANCH_ID_SCHEMA,
       note: createOptionalText(MAX_LENGTH.note),
     }),
     defaultValues: { qty: '', toBranchId: defaultDestinationId, note: '' },
@@ -118,7 +118,12 @@ export function MoveLotSheet({ lot, onClose }: LotSheetProps): ReactElement {
       onClose={onClose}
     >
       <QuantityField lot={lot} control={form.control} name="qty" label="Quantity" />
-      <DestinationField control={form.control} name="toBranchId" fromBranchId={lot.branchId} />
+      <BranchField
+        control={form.control}
+        name="toBranchId"
+        label="To branch"
+        excludedId={lot.branchId}
+      />
       <TextField
         control={form.control}
         name="note"

@@ -18,6 +18,7 @@ import { getBranchName } from '@/domain/replica';
 import type { RawLot } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useActiveBranches, useCurrentBranch, usePermission, useTable } from '@/hooks/useReplica';
+import { listBranchOptions } from '@/screens/shared/BranchField';
 
 import { LeadQuantity } from './LotBalanceCard';
 import { LotRow } from './LotRow';
@@ -98,7 +99,7 @@ export function LotsScreen(): ReactElement {
   return (
     <ListScreen
       title="Raw stock"
-      label={formatter.formatCount(lots.length, 'lot')}
+      label={allLots.length > 0 ? formatter.formatCount(lots.length, 'lot') : 'Inventory'}
       actions={
         canManage && (
           <IconButton icon={Plus} label="Receive stock" variant="primary" onPress={openReceipt} />
@@ -117,7 +118,7 @@ export function LotsScreen(): ReactElement {
                 <FilterChip
                   label="All branches"
                   allLabel="All branches"
-                  options={activeBranches.map(({ id, name }) => ({ value: id, label: name }))}
+                  options={listBranchOptions(activeBranches)}
                   value={filters.branchId}
                   onChange={(branchId) => setFilters({ ...filters, branchId })}
                 />

@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Card, RowGroup, Section } from '@/components/Card';
-import { Chip, ChipRow } from '@/components/Chip';
 import { FieldRow } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/Form';
 import { SegmentedField } from '@/components/form/SegmentedField';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { navigateBack } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { listOptions } from '@/domain/labels';
-import { deriveLotId, formatLotName, UNIT_BY_LOT_KIND } from '@/domain/lots';
+import { deriveLotId, UNIT_BY_LOT_KIND } from '@/domain/lots';
 import { getBranchName } from '@/domain/replica';
 import type { RawLot } from '@/domain/types';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -20,6 +18,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useActiveBranches, useCurrentBranch, useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { AlloyFields } from '@/screens/shared/AlloyFields';
+import { BranchField } from '@/screens/shared/BranchField';
+import { LotChips } from '@/screens/shared/LotChips';
 import { showToast } from '@/stores/feedback';
 
 import {
@@ -32,7 +32,6 @@ import {
 import { LotRow } from './LotRow';
 import { filterLots, LOT_KIND_LABELS } from './lotSummary';
 
-const MAX_SUGGESTIONS = 20;
 const EXAMPLE_BY_KIND: Record<RawLot['kind'], string> = {
   metal: 'Bullion, wire, solder',
   stone: 'Round diamonds 2 mm',
@@ -57,7 +56,7 @@ export function ReceiveLotScreen(): ReactElement {
   const formatter = useFormatter();
   const lots = useTable('rawLots');
   const branches = useTable('branches');
-  const activeBranches = useActiveBranches();
+  const hasOtherBranch = useActiveBranches().length > 1;
   const [currentBranch] = useCurrentBranch();
   const fixedLot = lots.get(params.lotId);
   const form = useAppForm({
@@ -81,21 +80,21 @@ export function ReceiveLotScreen(): ReactElement {
   });
   const { control } = form;
   const values = useWatch({ control });
-  const { kind = 'metal', branchId = currentBranch.id } = values;
+  const { kind = 'metal', branchId = currentBranch.id, description = '' } = values;
   const unit = UNIT_BY_LOT_KIND[kind];
   const identity = parseLotIdentity(values);
   const targetLot: RawLot | undefined = identity && lots.get(deriveLotId(identity));
   const suggestions = filterLots(lots.getAll(), {
     branchId,
     kind,
-    query: values.description ?? '',
+    query: targetLot ? '' : description,
   });
 
   function selectLot(lot: RawLot): void {
-    const { metal, purity, description } = getContentValues(lot);
-    form.setValue('metal', metal);
-    form.setValue('purity', purity);
-    form.setValue('description', description, { shouldValidate: true });
+    const contents = getContentValues(lot);
+    for (const name of ['metal', 'purity', 'description'] as const) {
+      form.setValue(name, contents[name], { shouldDirty: true, shouldValidate: true });
+    }
   }
 
   const targetHint = targetLot
@@ -116,14 +115,7 @@ export function ReceiveLotScreen(): ReactElement {
       ) : (
         <Section title="Lot">
           <Card>
-            {activeBranches.length > 1 && (
-              <SelectField
-                control={control}
-                name="branchId"
-                label="Branch"
-                options={activeBranches.map(({ id, name }) => ({ value: id, label: name }))}
-              />
-            )}
+            {hasOtherBranch && <BranchField control={control} name="branchId" label="Branch" />}
             <SegmentedField
               control={control}
               name="kind"
@@ -140,19 +132,7 @@ export function ReceiveLotScreen(): ReactElement {
               placeholder={EXAMPLE_BY_KIND[kind]}
               hint={identity && targetHint}
             />
-            {suggestions.length > 0 && (
-              <ChipRow>
-                {suggestions.slice(0, MAX_SUGGESTIONS).map((lot) => (
-                  <Chip
-                    key={lot.id}
-                    role="radio"
-                    label={formatLotName(lot)}
-                    isSelected={lot === targetLot}
-                    onPress={() => selectLot(lot)}
-                  />
-                ))}
-              </ChipRow>
-            )}
+            <LotChips lots={suggestions} selectedLot={targetLot} onSelect={selectLot} />
           </Card>
         </Section>
       )}
@@ -185,7 +165,8 @@ export function ReceiveLotScreen(): ReactElement {
         </Card>
       </Section>
       <Text variant="caption" align="center">
-        Receive goods from a vendor on their purchase order, so that the amount owed stays right.
+        Bought from a vendor? Receive it on the purchase order instead, so the amount owed stays
+        right.
       </Text>
     </FormScreen>
   );

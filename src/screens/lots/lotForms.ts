@@ -17,6 +17,7 @@ import type { Formatter } from '@/domain/formatter';
 import type { LotIdentity } from '@/domain/lots';
 import type { RawLot } from '@/domain/types';
 import { ALLOY_SHAPE } from '@/screens/shared/AlloyFields';
+import { BRANCH_ID_SCHEMA } from '@/screens/shared/BranchField';
 
 type Unit = RawLot['unit'];
 
@@ -53,7 +54,7 @@ export function calculateCorrection(lot: RawLot, countedQuantity: string): strin
 
 const IDENTITY_SCHEMA = z.object({
   ...ALLOY_SHAPE,
-  branchId: z.string().min(1, 'Choose a branch'),
+  branchId: BRANCH_ID_SCHEMA,
   kind: z.enum(['metal', 'stone', 'general']),
   description: createRequiredText(MAX_LENGTH.name, 'Say what it is'),
 });

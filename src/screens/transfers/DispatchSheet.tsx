@@ -12,11 +12,15 @@ import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showToast } from '@/stores/feedback';
 
-import { DESTINATION_SCHEMA, DestinationField, useDefaultDestinationId } from './DestinationField';
+import {
+  BRANCH_ID_SCHEMA,
+  BranchField,
+  useDefaultDestinationId,
+} from '@/screens/shared/BranchField';
 import { ItemTotals } from './ItemTotals';
 
 const DISPATCH_SCHEMA = z.object({
-  toBranchId: DESTINATION_SCHEMA,
+  toBranchId: BRANCH_ID_SCHEMA,
   note: createOptionalText(MAX_LENGTH.note),
 });
 
@@ -53,7 +57,12 @@ export function DispatchSheet(props: DispatchSheetProps): ReactElement {
       summary={<ItemTotals items={items} />}
       onClose={onClose}
     >
-      <DestinationField control={form.control} name="toBranchId" fromBranchId={fromBranchId} />
+      <BranchField
+        control={form.control}
+        name="toBranchId"
+        label="To branch"
+        excludedId={fromBranchId}
+      />
       <TextField
         control={form.control}
         name="note"
