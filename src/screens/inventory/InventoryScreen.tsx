@@ -1,11 +1,12 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
-import Boxes from 'lucide-react-native/icons/boxes';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Layers from 'lucide-react-native/icons/layers';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Gem from 'lucide-react-native/icons/gem';
 import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import Truck from 'lucide-react-native/icons/truck';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { ActionMenu } from '@/components/ActionMenu';
@@ -13,17 +14,22 @@ import { IconButton } from '@/components/Button';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
 import { HistoryFooter } from '@/components/History';
 import { ListScreen } from '@/components/ListScreen';
-import { HStack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { convertToGrams, WEIGHT_SCALE } from '@/domain/decimals';
 import { searchItems } from '@/domain/itemSearch';
 import type { Item } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasHistory } from '@/hooks/useHasHistory';
 import { usePermission, useTable } from '@/hooks/useReplica';
 import { PhotoUploadBanner } from '@/screens/items/PhotoUploadBanner';
 import { ItemRow } from '@/screens/shared/ItemRow';
 
-import { matchesFilters, NO_FILTERS } from './inventoryFilters';
+import {
+  includesSoldItems,
+  type InventoryCriteria,
+  matchesFilters,
+  NO_FILTERS,
+} from './inventoryFilters';
+import { InventoryTotals } from './InventoryTotals';
 import { InventoryToolbar } from './InventoryToolbar';
 import { useInventoryCriteria } from './useInventoryCriteria';
 import { useInventoryRows } from './useInventoryRows';
@@ -64,20 +70,20 @@ function StockMenu(): ReactElement {
       actions={[
         canManageStock && {
           label: 'Transfers',
-          description: 'Send and receive pieces between branches',
-          icon: Truck,
+          description: 'Move pieces between branches',
+          icon: ArrowLeftRight,
           onPress: () => router.push('/transfers'),
         },
         {
           label: 'Raw stock',
           description: 'Bullion, loose stones and supplies',
-          icon: Boxes,
+          icon: Layers,
           onPress: () => router.push('/lots'),
         },
         canManageStock && {
           label: 'Stock count',
           description: 'Scan the trays and see what is missing',
-          icon: ClipboardCheck,
+          icon: ScanBarcode,
           onPress: () => router.push('/counts'),
         },
         {
@@ -110,8 +116,36 @@ function FirstUseState(): ReactElement {
   );
 }
 
+interface NoRowsStateProps {
+  criteria: InventoryCriteria;
+  onChange: (criteria: InventoryCriteria) => void;
+}
+
+function NoRowsState({ criteria, onChange }: NoRowsStateProps): ReactElement {
+  const items = useTable('items');
+  const { query, filters } = criteria;
+  const isSoldOut =
+    query.trim() === '' &&
+    filters.status === null &&
+    items.getAll().some((item) => matchesFilters(item, filters));
+  if (!isSoldOut)
+    return <NoMatchState onClear={() => onChange({ query: '', filters: NO_FILTERS })} />;
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      tone="gold"
+      title="Sold out"
+      message="Every piece here has been sold."
+      action={{
+        label: 'Show sold pieces',
+        variant: 'secondary',
+        onPress: () => onChange({ query, filters: { ...filters, status: 'sold' } }),
+      }}
+    />
+  );
+}
+
 export function InventoryScreen(): ReactElement {
-  const formatter = useFormatter();
   const canAdd = usePermission('manageStock');
   const isFirstUse = useTable('items').size === 0;
   const [criteria, setCriteria] = useInventoryCriteria();
@@ -119,12 +153,14 @@ export function InventoryScreen(): ReactElement {
   const listedCriteria = useDeferredValue(criteria);
   const { items, grossMilligrams, history } = useInventoryRows(listedCriteria);
   const { branchId, status } = listedCriteria.filters;
-  const includesSold = status === null || status === 'sold';
+  const includesSold = includesSoldItems(listedCriteria);
+  const stockLabel = useStockLabel(branchId);
+  const hasHistory = useHasHistory();
   return (
     <ListScreen
       isRoot
       title="Inventory"
-      label={useStockLabel(branchId)}
+      label={isFirstUse ? 'Finished pieces' : stockLabel}
       actions={
         <>
           <StockMenu />
@@ -141,23 +177,22 @@ export function InventoryScreen(): ReactElement {
         <>
           <PhotoUploadBanner />
           {items.length > 0 && (
-            <HStack justify="space-between" wrap accessible>
-              <Text variant="caption">{`${formatter.formatCount(items.length, 'piece')} shown`}</Text>
-              <Text variant="caption">
-                {`${formatter.formatWeight(convertToGrams(grossMilligrams))} gross`}
-              </Text>
-            </HStack>
+            <InventoryTotals
+              items={items}
+              grossMilligrams={grossMilligrams}
+              isUnsoldList={status === null && !includesSold}
+            />
           )}
         </>
       }
       listFooter={
-        !isFirstUse && includesSold && <HistoryFooter history={history} noun="sold pieces" />
+        hasHistory && includesSold && <HistoryFooter history={history} noun="sold pieces" />
       }
       emptyState={
         isFirstUse ? (
           <FirstUseState />
         ) : (
-          <NoMatchState onClear={() => setCriteria({ query: '', filters: NO_FILTERS })} />
+          <NoRowsState criteria={listedCriteria} onChange={setCriteria} />
         )
       }
     />

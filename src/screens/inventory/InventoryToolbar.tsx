@@ -14,10 +14,10 @@ import { getRateKey } from '@/domain/rates';
 import { sortBranches } from '@/domain/replica';
 import { useTable } from '@/hooks/useReplica';
 import { listUsedAlloys, listUsedCategories } from '@/screens/items/itemFacets';
+import { listBranchOptions } from '@/screens/shared/BranchField';
 import { showToast } from '@/stores/feedback';
 
-import type { InventoryFilters } from './inventoryFilters';
-import type { InventoryCriteria } from './useInventoryCriteria';
+import type { InventoryCriteria, InventoryFilters } from './inventoryFilters';
 
 interface FilterChipsProps {
   filters: InventoryFilters;
@@ -32,16 +32,18 @@ function FilterChips({ filters, onChange }: FilterChipsProps): ReactElement {
   const alloys = listUsedAlloys(items).filter(({ metal }) => metal === (filters.metal ?? metal));
   return (
     <ChipRow>
-      <FilterChip
-        label="Branch"
-        allLabel="All branches"
-        options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-        value={filters.branchId}
-        onChange={(branchId) => onChange({ branchId })}
-      />
+      {branches.length > 1 && (
+        <FilterChip
+          label="Branch"
+          allLabel="All branches"
+          options={listBranchOptions(branches)}
+          value={filters.branchId}
+          onChange={(branchId) => onChange({ branchId })}
+        />
+      )}
       <FilterChip
         label="Status"
-        allLabel="Any status"
+        allLabel="All unsold"
         options={listOptions(ITEM_STATUS_LABELS)}
         value={filters.status}
         onChange={(status) => onChange({ status })}

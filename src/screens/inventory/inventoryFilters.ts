@@ -19,6 +19,16 @@ export const NO_FILTERS: InventoryFilters = {
   status: null,
 };
 
+export interface InventoryCriteria {
+  query: string;
+  filters: InventoryFilters;
+}
+
+/** Sold items would swamp the stock and its totals, so only a search or their status lists them. */
+export function includesSoldItems({ query, filters }: InventoryCriteria): boolean {
+  return filters.status === null ? query.trim() !== '' : filters.status === 'sold';
+}
+
 /** An item in transit is listed at both its origin and its destination. */
 export function matchesFilters(item: Item, filters: InventoryFilters): boolean {
   const { branchId, category, metal, alloyKey, status } = filters;

@@ -3,14 +3,9 @@ import { useMemo, useState } from 'react';
 
 import { useActiveBranches, useCurrentBranch } from '@/hooks/useReplica';
 
-import { type InventoryFilters, NO_FILTERS } from './inventoryFilters';
+import { type InventoryCriteria, NO_FILTERS } from './inventoryFilters';
 
 type LinkParameters = Partial<Record<'category' | 'branchId', string>>;
-
-export interface InventoryCriteria {
-  query: string;
-  filters: InventoryFilters;
-}
 
 interface Selection {
   criteria: InventoryCriteria;

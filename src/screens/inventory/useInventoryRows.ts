@@ -6,8 +6,7 @@ import type { Item } from '@/domain/types';
 import { type History, useHistory } from '@/hooks/useHistory';
 import { useTable } from '@/hooks/useReplica';
 
-import { matchesFilters } from './inventoryFilters';
-import type { InventoryCriteria } from './useInventoryCriteria';
+import { includesSoldItems, type InventoryCriteria, matchesFilters } from './inventoryFilters';
 
 const NO_ITEMS: Item[] = [];
 
@@ -24,9 +23,12 @@ export function useInventoryRows({ query, filters }: InventoryCriteria): Invento
     NO_ITEMS,
   );
   const result = useMemo(() => {
-    const matches = searchItems(table, query, (item) => matchesFilters(item, filters));
+    const includesSold = includesSoldItems({ query, filters });
+    const isListed = (item: Item): boolean =>
+      (includesSold || item.status !== 'sold') && matchesFilters(item, filters);
+    const matches = searchItems(table, query, isListed);
     for (const item of history.rows) {
-      if (table.get(item.id) || !matchesFilters(item, filters)) continue;
+      if (table.get(item.id) || !isListed(item)) continue;
       matches.items.push(item);
       matches.grossMilligrams += convertToMilligrams(item.grossWt);
     }
