@@ -90,6 +90,13 @@ test('a sold item links to its invoice and has no actions', async () => {
   expect(app.getPathname()).toBe(`/sales/${sale.id}`);
 });
 
+test("a sold item shows its weights without today's price", async () => {
+  await renderItem({ status: 'sold' });
+
+  expect(screen.getByText('9.500 g')).toBeOnTheScreen();
+  expect(screen.queryByText('Price today, before tax')).toBeNull();
+});
+
 test.each([
   ['Mark damaged', 'mark_items_damaged', 'Marked damaged'],
   ['Mark missing', 'mark_items_missing', 'Marked missing'],
@@ -163,7 +170,7 @@ test('a movement says who, when, where and on which document', async () => {
 
   expect(queryButton(/Received on PO-000014/)).toBeOnTheScreen();
   expect(
-    screen.getByText('4 Jan 2027, 11:30 · Test member Main branch · 12.5000, 77.5000'),
+    screen.getByText('4 Jan 2027, 11:30 · Test member Main branch 12.5000° N, 77.5000° E'),
   ).toBeOnTheScreen();
 });
 

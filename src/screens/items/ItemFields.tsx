@@ -147,7 +147,13 @@ function CodeFields({ form }: { form: ItemForm }): ReactElement {
   );
 }
 
-export function ItemFields({ form }: { form: ItemForm }): ReactElement {
+interface ItemFieldsProps {
+  form: ItemForm;
+  /** For a form whose fields above the gross weight are prefilled. */
+  focusesWeight?: boolean;
+}
+
+export function ItemFields({ form, focusesWeight }: ItemFieldsProps): ReactElement {
   const { control } = form;
   const zeroWeight = useFormatter().formatInput('0.000');
   return (
@@ -164,6 +170,7 @@ export function ItemFields({ form }: { form: ItemForm }): ReactElement {
               control={control}
               name="grossWt"
               label="Gross weight"
+              autoFocus={focusesWeight}
               kind="decimal"
               placeholder={zeroWeight}
               unit="g"

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -8,7 +8,6 @@ import { Card, Section } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/Form';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { MissingRowScreen } from '@/components/History';
 import { Screen } from '@/components/Screen';
@@ -17,9 +16,10 @@ import { pickChangedFields } from '@/domain/changedFields';
 import { describeItemState, isItemEditable } from '@/domain/items';
 import type { Item } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useActiveBranches, useRow, useTable } from '@/hooks/useReplica';
+import { useRow, useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { BranchField } from '@/screens/shared/BranchField';
 import { showError, showToast } from '@/stores/feedback';
 
 import { ItemFields } from './ItemFields';
@@ -28,23 +28,18 @@ import { ItemPriceSummary } from './ItemPriceSummary';
 import { PhotoFields } from './PhotoFields';
 import { type ItemForm, useItemForm } from './useItemForm';
 
+/** The stack's depth with an item's detail screen and its form above the tabs. */
+const EDIT_STACK_DEPTH = 3;
+
 /** An existing item changes branch only by transfer. */
 function StockFields({ form, isNew }: { form: ItemForm; isNew: boolean }): ReactElement {
   const { control } = form;
   const { currencySymbol } = useFormatter();
-  const branches = useActiveBranches();
   const today = useToday();
   return (
     <Section title="Stock">
       <Card>
-        {isNew && (
-          <SelectField
-            control={control}
-            name="branchId"
-            label="Branch"
-            options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-        )}
+        {isNew && <BranchField control={control} name="branchId" label="Branch" />}
         <DateField control={control} name="acquiredOn" label="Acquired on" maximumDate={today} />
         <TextField
           control={control}
@@ -65,6 +60,14 @@ function ItemFormScreen({ item }: { item?: Item }): ReactElement {
   const workspace = useWorkspace();
   const { photoQueue } = workspace;
   const formatter = useFormatter();
+  const navigation = useNavigation();
+
+  /** An item opened from another list, such as a count's or Ageing stock, returns to that list. */
+  function returnToList(): void {
+    const stackDepth = navigation.getState()?.routes.length ?? 0;
+    if (item && stackDepth > EDIT_STACK_DEPTH) router.dismiss(2);
+    else router.dismissTo('/inventory');
+  }
 
   async function saveItem(output: ItemFormOutput, initialOutput?: ItemFormOutput): Promise<void> {
     if (item) {
@@ -87,7 +90,7 @@ function ItemFormScreen({ item }: { item?: Item }): ReactElement {
   const form = useItemForm({
     initialValues: item && convertItemToFormValues(item, formatter),
     onSubmit: saveItem,
-    onSaved: () => router.dismissTo('/inventory'),
+    onSaved: returnToList,
   });
 
   const formItemId = form.getValues('id');

@@ -17,6 +17,7 @@ import type { IconGlyph } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import type { Tone } from '@/constants/theme';
+import { formatCoordinates } from '@/domain/coordinates';
 import type { Formatter } from '@/domain/formatter';
 import { getShortReference } from '@/domain/ids';
 import { getBranchName } from '@/domain/replica';
@@ -24,9 +25,6 @@ import type { Table } from '@/domain/table';
 import type { Branch, Item, ItemMovement } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePermission, useTable } from '@/hooks/useReplica';
-
-/** About 11 metres. */
-const COORDINATE_DECIMALS = 4;
 
 interface MovementSummary {
   title: string;
@@ -78,18 +76,15 @@ function summarizeMovement(
 function MovementRow({ movement }: { movement: ItemMovement }): ReactElement {
   const formatter = useFormatter();
   const branches = useTable('branches');
-  const { reason, refId, fromBranch, toBranch, lat, lng, note } = movement;
+  const { reason, refId, fromBranch, toBranch, note } = movement;
   const isPurchase = reason === 'purchase';
   const canOpenDocument = usePermission(isPurchase ? 'manageStock' : 'sell');
   const { title, icon, tone } = summarizeMovement(movement, branches, formatter);
   const branchId = reason === 'dispatch' ? fromBranch : (toBranch ?? fromBranch);
-  const coordinates =
-    lat !== null && lng !== null
-      ? ` · ${lat.toFixed(COORDINATE_DECIMALS)},\u00a0${lng.toFixed(COORDINATE_DECIMALS)}`
-      : '';
   const lines = [
     `${formatter.formatDateTime(movement.at)} · ${movement.memberName}`,
-    getBranchName(branches, branchId) + coordinates,
+    getBranchName(branches, branchId),
+    formatCoordinates(movement),
     note && `“${note}”`,
   ];
   return (

@@ -50,7 +50,7 @@ function PriceBreakdown({ item, price }: { item: Item; price: ItemPrice }): Reac
     percent: `Making · ${formatter.formatPercent(item.makingValue)}`,
     flat: 'Making · flat',
   };
-  const metalFormula = `${formatter.formatWeight(price.netWt)} × ${formatter.formatRate(price.rate)}`;
+  const metalFormula = `${formatter.formatWeight(price.netWt)}\u00a0×\u00a0${formatter.formatRate(price.rate)}`;
   return (
     <VStack gap={8}>
       <LeadAmount amount={price.lineTotal} />
@@ -72,10 +72,28 @@ function PriceBreakdown({ item, price }: { item: Item; price: ItemPrice }): Reac
   );
 }
 
+function TodayPrice({ item }: { item: Item }): ReactElement {
+  const { currencyScale } = useFormatter();
+  const canSetRates = usePermission('administer');
+  const price = calculateItemPrice(item, useTodayRates(), currencyScale);
+  return (
+    <VStack gap={price instanceof RuleError ? 10 : 2}>
+      <Text variant="label">Price today, before tax</Text>
+      {price instanceof RuleError ? (
+        <Banner
+          tone="alert"
+          title={price.message}
+          onPress={canSetRates ? () => router.push('/rates') : undefined}
+        />
+      ) : (
+        <PriceBreakdown item={item} price={price} />
+      )}
+    </VStack>
+  );
+}
+
 export function ItemPriceCard({ item }: { item: Item }): ReactElement {
   const formatter = useFormatter();
-  const canSetRates = usePermission('administer');
-  const price = calculateItemPrice(item, useTodayRates(), formatter.currencyScale);
   const weights = [
     { label: 'Gross', grams: item.grossWt },
     { label: 'Stones', grams: item.stoneWt },
@@ -83,19 +101,13 @@ export function ItemPriceCard({ item }: { item: Item }): ReactElement {
   ];
   return (
     <MainCard>
-      <VStack gap={price instanceof RuleError ? 10 : 2}>
-        <Text variant="label">Price today, before tax</Text>
-        {price instanceof RuleError ? (
-          <Banner
-            tone="alert"
-            title={price.message}
-            onPress={canSetRates ? () => router.push('/rates') : undefined}
-          />
-        ) : (
-          <PriceBreakdown item={item} price={price} />
-        )}
-      </VStack>
-      <Divider />
+      {/* On a sold item, today's price would be mistaken for the invoiced one. */}
+      {item.status !== 'sold' && (
+        <>
+          <TodayPrice item={item} />
+          <Divider />
+        </>
+      )}
       <HStack wrap>
         {weights.map(({ label, grams }) => (
           <VStack key={label} gap={0} accessible style={styles.weight}>

@@ -19,6 +19,7 @@ import type { Formatter } from '@/domain/formatter';
 import { createId } from '@/domain/ids';
 import type { Item, MakingMode, Metal, Schemas } from '@/domain/types';
 import { ALLOY_SHAPE, DEFAULT_PURITIES } from '@/screens/shared/AlloyFields';
+import { BRANCH_ID_SCHEMA } from '@/screens/shared/BranchField';
 
 import type { PriceableItem } from './itemPrice';
 import { deriveSku } from './sku';
@@ -97,7 +98,7 @@ export function createItemSchema(
       sku: createOptionalText(MAX_LENGTH.code),
       barcode: createOptionalText(MAX_LENGTH.code),
       photoIds: z.array(z.string()),
-      branchId: z.string().min(1, 'Choose a branch'),
+      branchId: BRANCH_ID_SCHEMA,
       cost: createOptionalDecimal(locale, { ...moneyLimits, allowZero: true }),
       acquiredOn: z.string(),
     })

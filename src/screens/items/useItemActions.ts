@@ -16,6 +16,7 @@ import type { Item } from '@/domain/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useActiveBranches, useCurrentBranch, usePermission, useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { useTransferActions } from '@/screens/transfers/useTransferActions';
 import { confirmAction, showToast } from '@/stores/feedback';
 
 import type { StatusChange } from './StatusChangeSheet';
@@ -27,7 +28,7 @@ function useItemCommands(item: Item): Record<CommandName, () => void> {
   const branches = useTable('branches');
   const [currentBranch, selectBranch] = useCurrentBranch();
   const branchName = getBranchName(branches, item.branchId);
-  const itemIds = [item.id];
+  const { cancelTransfer } = useTransferActions(currentBranch.id);
 
   const [startSale] = useAsyncAction(async () => {
     if (item.branchId !== currentBranch.id) {
@@ -54,21 +55,8 @@ function useItemCommands(item: Item): Record<CommandName, () => void> {
         confirmLabel: 'Yes, it arrived',
       }));
     if (!isConfirmed) return;
-    await workspace.submit('receive_transfer', { itemIds, branchId });
+    await workspace.submit('receive_transfer', { itemIds: [item.id], branchId });
     showToast(`${item.name} is in stock at ${destinationName}`);
-  });
-
-  const [cancelTransfer] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: 'Cancel this transfer?',
-      message: `The piece goes back into stock at ${branchName}.`,
-      confirmLabel: 'Cancel transfer',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await workspace.submit('cancel_transfer', { itemIds });
-    showToast(`${item.name} is back in stock at ${branchName}`);
   });
 
   const [deleteItem] = useAsyncAction(async () => {
@@ -86,7 +74,7 @@ function useItemCommands(item: Item): Record<CommandName, () => void> {
     await workspace.photoQueue.discardPhotos(({ itemId }) => itemId === item.id);
   });
 
-  return { startSale, confirmArrival, cancelTransfer, deleteItem };
+  return { startSale, confirmArrival, cancelTransfer: () => cancelTransfer([item]), deleteItem };
 }
 
 interface ItemActions {
