@@ -15,7 +15,7 @@ import { usePermission } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { confirmAction, showToast } from '@/stores/feedback';
 
-import { RecordPaymentSheet } from '../shared/Payments';
+import { RecordPaymentSheet } from '@/screens/shared/Payments';
 import type { OrderProps } from './withOrder';
 
 const FINAL_ACTIONS = {

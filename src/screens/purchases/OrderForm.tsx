@@ -10,7 +10,6 @@ import { Card, RowGroup, Section } from '@/components/Card';
 import { AmountLine } from '@/components/Figures';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/Form';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Avatar, IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
@@ -24,7 +23,8 @@ import { useActiveBranches, useRow } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import { confirmAction } from '@/stores/feedback';
 
-import { VendorPickerSheet } from '../shared/VendorPickerSheet';
+import { BRANCH_ID_SCHEMA, BranchField } from '@/screens/shared/BranchField';
+import { VendorPickerSheet } from '@/screens/shared/VendorPickerSheet';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { formatLineName, type LineInput } from './purchaseLines';
@@ -33,7 +33,7 @@ const MAX_ORDER_LINES = 200;
 
 export const ORDER_SCHEMA = z.object({
   vendorId: z.string().min(1, 'Choose a vendor'),
-  branchId: z.string().min(1, 'Choose a branch'),
+  branchId: BRANCH_ID_SCHEMA,
   expectedDate: z.string(),
   note: createOptionalText(MAX_LENGTH.note),
   // `LineSheet` has validated each line.
@@ -179,12 +179,7 @@ export function OrderForm({ title, label, ...formOptions }: OrderFormProps): Rea
       <Section title="Delivery">
         <Card>
           {branches.some(({ id }) => id !== branchId) && (
-            <SelectField
-              control={control}
-              name="branchId"
-              label="Deliver to"
-              options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-            />
+            <BranchField control={control} name="branchId" label="Deliver to" />
           )}
           <DateField
             control={control}

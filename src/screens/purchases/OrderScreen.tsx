@@ -23,7 +23,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { usePermission, useRow } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 
-import { formatPurchaseOrderNumber, PurchaseOrderStatusBadge } from '../shared/PurchaseOrderRow';
+import {
+  formatPurchaseOrderNumber,
+  PurchaseOrderStatusBadge,
+} from '@/screens/shared/PurchaseOrderRow';
 import { DraftButtons, OrderMenu, ReceiveAndPayButtons, VendorPaymentSheet } from './OrderActions';
 import { DetailsSection, LinesSection, PaymentsSection, ReceiptsSection } from './OrderSections';
 import { useReceiptDraft } from './useReceiptDraft';

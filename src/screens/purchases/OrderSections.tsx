@@ -19,7 +19,7 @@ import type { PurchaseLine, Schemas } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 
-import { PaymentRow } from '../shared/Payments';
+import { PaymentRow } from '@/screens/shared/Payments';
 import { LineRow } from './LineRow';
 import { formatLineQuantity } from './purchaseLines';
 import type { OrderProps } from './withOrder';

@@ -6,6 +6,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { IconButton } from '@/components/Button';
 import { ChipRow, ChoiceChips } from '@/components/Chip';
 import { EmptyState, NoMatchState } from '@/components/EmptyState';
+import { AmountLine } from '@/components/Figures';
 import { HistoryFooter } from '@/components/History';
 import { ListScreen } from '@/components/ListScreen';
 import { SearchField } from '@/components/SearchField';
@@ -17,7 +18,7 @@ import { useHistory } from '@/hooks/useHistory';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 
-import { PurchaseOrderRow } from '../shared/PurchaseOrderRow';
+import { PurchaseOrderRow } from '@/screens/shared/PurchaseOrderRow';
 import { getOrderFilter, ORDER_FILTERS, searchOrders } from './orderSearch';
 
 function openNewOrder(): void {
@@ -42,7 +43,6 @@ export function PurchasesScreen(): ReactElement {
   }, [history.rows, filter, today, vendors, query]);
   const openCount = orders.getAll().filter(isPurchaseOrderOpen).length;
   const amountOwed = sumDecimals(Array.from(calculateVendorDues(orders).values()));
-  const summary = `${formatter.formatNumber(openCount)} open · ${formatter.formatMoney(amountOwed, 0)} owed`;
   const hasOrders = history.rows.length > 0;
   const mayHaveOlderOrders =
     useHasHistory() && vendors.getAll().some((vendor) => vendor.purchaseOrderCount > 0);
@@ -56,7 +56,7 @@ export function PurchasesScreen(): ReactElement {
     <ListScreen
       isRoot
       title="Purchases"
-      label={hasOrders ? summary : 'Orders to vendors'}
+      label={hasOrders ? formatter.formatCount(openCount, 'open order') : 'Orders to vendors'}
       actions={
         <IconButton icon={Plus} label="New order" variant="primary" onPress={openNewOrder} />
       }
@@ -70,6 +70,13 @@ export function PurchasesScreen(): ReactElement {
           </>
         )
       }
+      listHeader={
+        rows.length > 0 &&
+        amountOwed.gt(0) && (
+          <AmountLine label="Owed to all vendors" value={formatter.formatMoney(amountOwed, 0)} />
+        )
+      }
+      scrollResetKey={`${filter.value} ${query}`}
       rows={rows}
       renderRow={(order) => <PurchaseOrderRow order={order} />}
       listFooter={

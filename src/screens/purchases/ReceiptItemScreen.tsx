@@ -13,10 +13,14 @@ import type { Item, PurchaseLine } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 
-import { ItemFields } from '../items/ItemFields';
-import { buildNewItem, convertItemToFormValues, type ItemFormValues } from '../items/itemForm';
-import { ItemPriceSummary } from '../items/ItemPriceSummary';
-import { useItemForm } from '../items/useItemForm';
+import { ItemFields } from '@/screens/items/ItemFields';
+import {
+  buildNewItem,
+  convertItemToFormValues,
+  type ItemFormValues,
+} from '@/screens/items/itemForm';
+import { ItemPriceSummary } from '@/screens/items/ItemPriceSummary';
+import { useItemForm } from '@/screens/items/useItemForm';
 import { buildItemPreview, calculateEntryLimit, requireUniqueCodes } from './receipt';
 import { useReceiptDraft } from './useReceiptDraft';
 import { type OrderProps, withOrder } from './withOrder';
@@ -95,7 +99,7 @@ function ReceiptItemForm({ order, line, itemId, onNext }: ReceiptItemFormProps):
           message={`${previousItem.sku} · ${formatter.formatWeight(previousItem.grossWt)}`}
         />
       )}
-      <ItemFields form={form} />
+      <ItemFields form={form} focusesWeight={previousItem !== undefined} />
     </FormScreen>
   );
 }

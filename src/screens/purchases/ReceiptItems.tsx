@@ -14,7 +14,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { confirmAction } from '@/stores/feedback';
 
-import { ItemRow } from '../shared/ItemRow';
+import { ItemRow } from '@/screens/shared/ItemRow';
 import { LineRow } from './LineRow';
 import { buildItemPreview, calculateEntryLimit, type ReceiptEntry } from './receipt';
 import { useReceiptDraft } from './useReceiptDraft';

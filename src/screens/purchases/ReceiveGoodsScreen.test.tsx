@@ -114,6 +114,15 @@ describe('finished pieces', () => {
     expect(screen.getByLabelText('Gross weight')).toHaveDisplayValue('');
   });
 
+  test('the next piece starts at its gross weight', async () => {
+    await renderReceipt({ lines: [ITEM_LINE] });
+    await pressControl('Add piece');
+
+    await enterItem('10', 'CH-1');
+
+    expect(screen.getByLabelText('Gross weight')).toHaveProp('autoFocus', true);
+  });
+
   test('entry stops at the ordered quantity', async () => {
     await renderReceipt({ lines: [{ ...ITEM_LINE, qtyReceived: '2.000' }] });
 

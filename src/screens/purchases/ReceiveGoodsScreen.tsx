@@ -22,7 +22,7 @@ import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { showError, showToast } from '@/stores/feedback';
 
-import { formatPurchaseOrderNumber } from '../shared/PurchaseOrderRow';
+import { formatPurchaseOrderNumber } from '@/screens/shared/PurchaseOrderRow';
 import { LineRow } from './LineRow';
 import { formatLineQuantity, UNIT_BY_LINE_KIND } from './purchaseLines';
 import {

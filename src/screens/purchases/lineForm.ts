@@ -12,7 +12,7 @@ import type { Formatter } from '@/domain/formatter';
 import { createId } from '@/domain/ids';
 import type { Metal } from '@/domain/types';
 
-import { ALLOY_SHAPE, DEFAULT_PURITIES } from '../shared/AlloyFields';
+import { ALLOY_SHAPE, DEFAULT_PURITIES } from '@/screens/shared/AlloyFields';
 import { getQuantityLimits, type LineInput, type LineKind } from './purchaseLines';
 
 export interface LineFormValues {

@@ -64,6 +64,33 @@ describe('list', () => {
     expect(screen.queryByText(/PO-000002/)).toBeNull();
   });
 
+  test('the owner, who has no tab for it, can go back', async () => {
+    const app = await renderApp({ path: '/more', rows });
+    await pressControl(/^Purchases/);
+
+    await pressControl('Back');
+
+    expect(app.getPathname()).toBe('/more');
+  });
+
+  test('stock staff, who have a tab for it, get no back button', async () => {
+    await renderApp({ path: '/purchases', role: 'stock', rows });
+
+    expect(screen.getByRole('heading', { name: 'Purchases' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  });
+
+  test('totals the amount owed over all orders', async () => {
+    const purchaseOrders = [
+      createOrder(PART_RECEIVED),
+      createOrder({ ...PART_RECEIVED, paid: '28000' }),
+    ];
+
+    await renderApp({ path: '/purchases', rows: { ...rows, purchaseOrders } });
+
+    expect(screen.getByText('₹2,28,000')).toBeOnTheScreen();
+  });
+
   test('search matches the vendor and the goods together', async () => {
     await renderApp({ path: '/purchases', rows });
 
