@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -11,6 +11,9 @@ import { Text } from './Text';
 
 /** A longer title is set smaller, so that two lines hold a 60-character name. */
 const LONG_TITLE_LENGTH = 18;
+
+/** False in a root screen that has no tab for the member's role, so it needs a back button. */
+export const HasTabContext = createContext(true);
 
 export interface ScreenHeaderProps {
   title: string;
@@ -32,16 +35,17 @@ export function navigateBack(): void {
 
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { title, label, labelAccessory, isRoot, actions } = props;
-  const standardVariant = isRoot ? 'pageTitle' : 'stackTitle';
+  const hasBackButton = !use(HasTabContext) || !isRoot;
+  const standardVariant = hasBackButton ? 'stackTitle' : 'pageTitle';
   const variant = title.length > LONG_TITLE_LENGTH ? 'heading' : standardVariant;
   return (
     <HStack gap={SPACING.section} style={styles.header}>
-      {!isRoot && <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />}
-      <VStack fill gap={isRoot ? 2 : 0}>
+      {hasBackButton && <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />}
+      <VStack fill gap={hasBackButton ? 0 : 2}>
         {label ? (
           <HStack>
             <VStack fill>
-              <Text variant="label" numberOfLines={isRoot ? 2 : 1}>
+              <Text variant="label" numberOfLines={2}>
                 {label}
               </Text>
             </VStack>
