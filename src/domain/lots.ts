@@ -1,6 +1,7 @@
 // react-native-uuid's v5 does not follow RFC 4122, so its ids would differ from the server's.
 import { v5 as deriveUuid } from 'uuid';
 
+import { type DecimalLimits, WEIGHT_LIMITS } from './fieldSchemas';
 import { formatPurityLabel } from './labels';
 import type { RawLot } from './types';
 
@@ -11,6 +12,10 @@ export const UNIT_BY_LOT_KIND: Record<RawLot['kind'], RawLot['unit']> = {
   stone: 'ct',
   general: 'pc',
 };
+
+export function getQuantityLimits(unit: RawLot['unit']): DecimalLimits {
+  return unit === 'pc' ? { scale: 0, maximum: '999999' } : WEIGHT_LIMITS;
+}
 
 export type LotIdentity = Pick<RawLot, 'branchId' | 'kind' | 'metal' | 'purity' | 'description'>;
 

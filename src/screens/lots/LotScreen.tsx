@@ -9,13 +9,12 @@ import Truck from 'lucide-react-native/icons/truck';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { ActionMenu } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { HistoryFooter, MissingRowScreen } from '@/components/History';
 import { IconTile } from '@/components/IconTile';
 import { ListScreen } from '@/components/ListScreen';
 import { Row } from '@/components/Row';
-import { HStack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getBranchName, isPending } from '@/domain/replica';
 import type { LotMovement, RawLot } from '@/domain/types';
@@ -138,9 +137,8 @@ function LotDetail({ lot }: { lot: RawLot }): ReactElement {
         }
         footer={
           canManage && (
-            <HStack>
+            <ButtonRow>
               <Button
-                fill
                 label="Issue"
                 variant="secondary"
                 icon={ArrowUpRight}
@@ -148,12 +146,11 @@ function LotDetail({ lot }: { lot: RawLot }): ReactElement {
                 onPress={() => setSheetName('issue')}
               />
               <Button
-                fill
                 label="Receive"
                 icon={Plus}
                 onPress={() => router.push(`/lots/receive?lotId=${lot.id}`)}
               />
-            </HStack>
+            </ButtonRow>
           )
         }
       />

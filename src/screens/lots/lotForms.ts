@@ -8,13 +8,11 @@ import {
   createOptionalText,
   createRequiredDecimal,
   createRequiredText,
-  type DecimalLimits,
   getUnitPriceLimits,
   MAX_LENGTH,
-  WEIGHT_LIMITS,
 } from '@/domain/fieldSchemas';
 import type { Formatter } from '@/domain/formatter';
-import type { LotIdentity } from '@/domain/lots';
+import { getQuantityLimits, type LotIdentity } from '@/domain/lots';
 import type { RawLot } from '@/domain/types';
 import { ALLOY_SHAPE } from '@/screens/shared/AlloyFields';
 import { BRANCH_ID_SCHEMA } from '@/screens/shared/BranchField';
@@ -26,10 +24,6 @@ export const QUANTITY_ERROR_FIELDS = {
   insufficient_stock: 'qty',
   invalid_quantity: 'qty',
 } as const;
-
-function getQuantityLimits(unit: Unit): DecimalLimits {
-  return unit === 'pc' ? { scale: 0, maximum: '999999' } : WEIGHT_LIMITS;
-}
 
 export function createQuantitySchema(
   formatter: Formatter,

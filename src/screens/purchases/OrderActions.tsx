@@ -6,9 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { navigateBack } from '@/components/ScreenHeader';
-import { HStack } from '@/components/Stack';
 import { calculateAmountOwed, isPurchaseOrderReceivable } from '@/domain/purchasing';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { usePermission } from '@/hooks/useReplica';
@@ -90,17 +89,16 @@ export function DraftButtons({ order: { id } }: OrderProps): ReactElement {
     showToast('Order approved');
   });
   return (
-    <HStack>
+    <ButtonRow>
       <Button
         label="Edit"
         variant="secondary"
-        fill={!isOwner}
         onPress={() => router.push(`/purchases/${id}/edit`)}
       />
       {isOwner && (
-        <Button fill label="Approve" icon={Check} isLoading={isApproving} onPress={approveOrder} />
+        <Button label="Approve" icon={Check} isLoading={isApproving} onPress={approveOrder} />
       )}
-    </HStack>
+    </ButtonRow>
   );
 }
 
@@ -111,14 +109,10 @@ export function ReceiveAndPayButtons({
 }: OrderProps & { canPay: boolean; onPay: () => void }): ReactElement {
   if (!isPurchaseOrderReceivable(order)) return <Button label="Record payment" onPress={onPay} />;
   return (
-    <HStack>
+    <ButtonRow>
       {canPay && <Button label="Pay" variant="secondary" onPress={onPay} />}
-      <Button
-        fill
-        label="Receive goods"
-        onPress={() => router.push(`/purchases/${order.id}/receive`)}
-      />
-    </HStack>
+      <Button label="Receive goods" onPress={() => router.push(`/purchases/${order.id}/receive`)} />
+    </ButtonRow>
   );
 }
 

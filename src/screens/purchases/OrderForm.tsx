@@ -1,11 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { IconButton } from '@/components/Button';
 import { Card, RowGroup, Section } from '@/components/Card';
 import { AmountLine } from '@/components/Figures';
 import { DateField } from '@/components/form/DateField';
@@ -19,6 +17,7 @@ import { createOptionalText, MAX_LENGTH } from '@/domain/fieldSchemas';
 import { calculatePurchaseValue } from '@/domain/purchasing';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
+import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { useActiveBranches, useRow } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import { confirmAction } from '@/stores/feedback';
@@ -114,13 +113,7 @@ function LinesField({ control }: OrderFieldProps): ReactElement {
             leading={null}
             onPress={() => setEditor({ line })}
             accessory={
-              <IconButton
-                icon={X}
-                label={`Remove ${line.description}`}
-                variant="plain"
-                color="muted"
-                onPress={() => void removeLine(line)}
-              />
+              <RemoveButton name={line.description} onPress={() => void removeLine(line)} />
             }
           />
         ))}

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
@@ -12,6 +11,7 @@ import { calculateOutstandingQty, isPurchaseOrderReceivable } from '@/domain/pur
 import type { PurchaseLine } from '@/domain/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
+import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { confirmAction } from '@/stores/feedback';
 
 import { ItemRow } from '@/screens/shared/ItemRow';
@@ -52,15 +52,7 @@ export function ItemLineCard({ order, line }: OrderProps & { line: PurchaseLine 
           leading={null}
           detail={undefined}
           onPress={() => router.push(`${itemFormPath}&itemId=${entry.item.id}`)}
-          accessory={
-            <IconButton
-              icon={X}
-              label={`Remove ${entry.item.sku}`}
-              variant="plain"
-              color="muted"
-              onPress={() => removeEntry(entry)}
-            />
-          }
+          accessory={<RemoveButton name={entry.item.sku} onPress={() => removeEntry(entry)} />}
         />
       ))}
       {isReceivable && entries.length < calculateEntryLimit(line) && (

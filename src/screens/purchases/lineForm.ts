@@ -10,10 +10,11 @@ import {
 } from '@/domain/fieldSchemas';
 import type { Formatter } from '@/domain/formatter';
 import { createId } from '@/domain/ids';
+import { getQuantityLimits } from '@/domain/lots';
 import type { Metal } from '@/domain/types';
 
 import { ALLOY_SHAPE, DEFAULT_PURITIES } from '@/screens/shared/AlloyFields';
-import { getQuantityLimits, type LineInput, type LineKind } from './purchaseLines';
+import { type LineInput, type LineKind, UNIT_BY_LINE_KIND } from './purchaseLines';
 
 export interface LineFormValues {
   id: string;
@@ -44,7 +45,11 @@ export function createLineSchema(
         kind === 'item'
           ? createRequiredText(MAX_LENGTH.code, 'Choose a category')
           : z.string().transform(() => null),
-      qtyOrdered: createRequiredDecimal(locale, getQuantityLimits(kind), 'Enter the quantity'),
+      qtyOrdered: createRequiredDecimal(
+        locale,
+        getQuantityLimits(UNIT_BY_LINE_KIND[kind]),
+        'Enter the quantity',
+      ),
       unitCost: createRequiredDecimal(locale, costLimits, 'Enter the cost'),
     })
     .transform((values) => ({

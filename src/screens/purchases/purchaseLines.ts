@@ -1,7 +1,6 @@
 /** How a purchase order line is named and measured. */
 import type { BigSource } from 'big.js';
 
-import { type DecimalLimits, WEIGHT_LIMITS, WHOLE_NUMBER_LIMITS } from '@/domain/fieldSchemas';
 import type { Formatter } from '@/domain/formatter';
 import { formatLotName, UNIT_BY_LOT_KIND } from '@/domain/lots';
 import type { PurchaseLine, RawLot, Schemas } from '@/domain/types';
@@ -13,10 +12,6 @@ export const UNIT_BY_LINE_KIND: Record<LineKind, RawLot['unit']> = {
   ...UNIT_BY_LOT_KIND,
   item: 'pc',
 };
-
-export function getQuantityLimits(kind: LineKind): DecimalLimits {
-  return UNIT_BY_LINE_KIND[kind] === 'pc' ? WHOLE_NUMBER_LIMITS : WEIGHT_LIMITS;
-}
 
 /** A line is named like the lot that it fills: "Bullion · 24K". */
 export const formatLineName: (line: LineInput) => string = formatLotName;

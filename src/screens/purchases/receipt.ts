@@ -6,12 +6,13 @@ import { RuleError } from '@/domain/errors';
 import { createZeroableDecimal } from '@/domain/fieldSchemas';
 import type { Formatter } from '@/domain/formatter';
 import { findItemByBarcode, findItemBySku } from '@/domain/items';
+import { getQuantityLimits } from '@/domain/lots';
 import { calculateOutstandingQty, calculatePurchaseValue } from '@/domain/purchasing';
 import { PENDING_VERSION } from '@/domain/replica';
 import type { Table } from '@/domain/table';
 import type { Item, PurchaseLine, PurchaseOrder, Schemas } from '@/domain/types';
 
-import { formatLineQuantity, getQuantityLimits } from './purchaseLines';
+import { formatLineQuantity, UNIT_BY_LINE_KIND } from './purchaseLines';
 
 /** The server's limit for one line of one receipt. */
 const MAX_RECEIVED_ITEMS = 200;
@@ -35,7 +36,8 @@ export function createReceiptSchema(
 ): z.ZodType<LotQuantities, LotQuantities> {
   const fields = listLotLines(order).map((line) => {
     const outstandingQty = calculateOutstandingQty(line);
-    const schema = createZeroableDecimal(formatter.locale, getQuantityLimits(line.kind)).refine(
+    const limits = getQuantityLimits(UNIT_BY_LINE_KIND[line.kind]);
+    const schema = createZeroableDecimal(formatter.locale, limits).refine(
       (qty) => outstandingQty.gte(qty),
       `That's more than was ordered. Only ${formatLineQuantity(line, outstandingQty, formatter)} is still due.`,
     );

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { Screen } from '@/components/Screen';
@@ -15,6 +14,7 @@ import { ITEM_STATUS_LABELS } from '@/domain/labels';
 import { getBranchName } from '@/domain/replica';
 import type { Item } from '@/domain/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { useActiveBranches, useCurrentBranch, useTable } from '@/hooks/useReplica';
 import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 import { ItemSearchResults } from '@/screens/shared/ItemSearchResults';
@@ -93,15 +93,7 @@ function BatchEditor({ initialItemId }: { initialItemId?: string }): ReactElemen
             item={item}
             // Another phone may have taken the item since it was added.
             caption={item.status === 'in_stock' ? undefined : ITEM_STATUS_LABELS[item.status]}
-            accessory={
-              <IconButton
-                icon={X}
-                label={`Remove ${item.sku}`}
-                variant="plain"
-                color="muted"
-                onPress={() => removeItem(item)}
-              />
-            }
+            accessory={<RemoveButton name={item.sku} onPress={() => removeItem(item)} />}
           />
         )}
         emptyState={
