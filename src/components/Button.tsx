@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { type ColorName, HEIGHTS, RADII, SPACING } from '@/constants/theme';
@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { GradientFill } from './Gradient';
 import { Icon, type IconGlyph } from './Icon';
+import { HStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,8 +19,6 @@ export interface ButtonProps {
   icon?: IconGlyph;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Takes the remaining width of its row. */
-  fill?: boolean;
 }
 
 function PrimaryContent({ label, icon = ArrowRight, isLoading }: ButtonProps): ReactElement {
@@ -64,7 +63,7 @@ function PlainContent({ label, icon, variant, isLoading }: ButtonProps): ReactEl
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', isLoading, isDisabled, fill } = props;
+  const { label, onPress, variant = 'primary', isLoading, isDisabled } = props;
   const { buttonShadow } = useTheme();
   const isPrimary = variant === 'primary';
   return (
@@ -75,14 +74,21 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={() => {
         if (!isLoading) onPress();
       }}
-      style={[
-        styles.frame,
-        fill && styles.fill,
-        isPrimary && !isDisabled && { boxShadow: buttonShadow },
-      ]}
+      style={[styles.frame, isPrimary && !isDisabled && { boxShadow: buttonShadow }]}
     >
       {isPrimary ? <PrimaryContent {...props} /> : <PlainContent {...props} />}
     </Touchable>
+  );
+}
+
+/** Buttons side by side, the main one last. They stack when their labels do not fit in one row. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <HStack wrap>
+      {Children.map(Children.toArray(children), (button, index) => (
+        <View style={[styles.column, index > 0 && styles.lastColumn]}>{button}</View>
+      ))}
+    </HStack>
   );
 }
 
@@ -120,19 +126,21 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADII.round },
-  fill: { flex: 1 },
+  column: { flexGrow: 1, flexShrink: 1 },
+  lastColumn: { flexGrow: 8 },
   button: {
     minHeight: HEIGHTS.button,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.inline,
-    paddingHorizontal: 18,
+    paddingHorizontal: 14,
     borderRadius: HEIGHTS.button / 2,
   },
   primary: {
     justifyContent: 'space-between',
-    paddingLeft: 22,
+    gap: 4,
+    paddingLeft: 20,
     paddingRight: 8,
     overflow: 'hidden',
   },

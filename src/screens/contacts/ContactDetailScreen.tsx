@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
-import { Button, type ButtonProps } from '@/components/Button';
+import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
 import { Card, Divider, MainCard, Section } from '@/components/Card';
 import { LeadAmount } from '@/components/Figures';
 import { HistoryFooter } from '@/components/History';
@@ -88,10 +88,10 @@ export function ContactDetailScreen<Document extends { id: string }>({
       }
       listFooter={hasOlderDocuments && <HistoryFooter history={history} noun={pluralNoun} />}
       footer={
-        <HStack>
+        <ButtonRow>
           <Button label="Edit" variant="secondary" onPress={openForm} />
-          <Button fill {...mainAction} />
-        </HStack>
+          <Button {...mainAction} />
+        </ButtonRow>
       }
     />
   );

@@ -4,9 +4,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { AmountLine } from '@/components/Figures';
-import { HStack, VStack } from '@/components/Stack';
+import { VStack } from '@/components/Stack';
 import { RuleError } from '@/domain/errors';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -75,7 +75,7 @@ export function CartFooter(props: CartFooterProps): ReactElement {
           color={checkout ? 'text' : 'muted'}
         />
       )}
-      <HStack>
+      <ButtonRow>
         {onSaveOrder && (
           <Button
             label="Save order"
@@ -85,8 +85,8 @@ export function CartFooter(props: CartFooterProps): ReactElement {
             onPress={onSaveOrder}
           />
         )}
-        <Button label="Post invoice" fill isDisabled={!isPriced} onPress={onPost} />
-      </HStack>
+        <Button label="Post invoice" isDisabled={!isPriced} onPress={onPost} />
+      </ButtonRow>
     </>
   );
 }

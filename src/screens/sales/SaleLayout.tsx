@@ -6,11 +6,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
-import { Button, type ButtonProps } from '@/components/Button';
+import { Button, ButtonRow, type ButtonProps } from '@/components/Button';
 import { Card, RowGroup, Section } from '@/components/Card';
 import { AmountLine } from '@/components/Figures';
 import { Screen } from '@/components/Screen';
-import { HStack } from '@/components/Stack';
 import { SPACING } from '@/constants/theme';
 import { getShortReference } from '@/domain/ids';
 import { getBranchName } from '@/domain/replica';
@@ -85,10 +84,10 @@ export function SaleLayout({ sale, menuActions, action, children }: SaleLayoutPr
       }
       actions={<ActionMenu title={`${noun} ${sale.number ?? reference}`} actions={menuActions} />}
       footer={
-        <HStack>
+        <ButtonRow>
           {secondary && <Button {...secondary} variant="secondary" />}
-          <Button {...primary} fill />
-        </HStack>
+          <Button {...primary} />
+        </ButtonRow>
       }
     >
       {sale.needsReview && <ReviewNotice sale={sale} />}
