@@ -35,16 +35,21 @@ interface ListScreenProps<Entry> extends ScreenProps {
   scrollResetKey?: string;
 }
 
-const RowCountContext = createContext<RefObject<number>>({ current: 0 });
+type LayoutSource = Pick<FlashListRef<unknown>, 'getLayout'>;
 
-/** FlashList throws on a layout event that arrives after its row has left the data. */
+const ListRefContext = createContext<RefObject<LayoutSource | null>>({ current: null });
+
+/**
+ * FlashList throws on a layout event for a row that has left the data. It drops the row while
+ * rendering, which for a deferred render is well before the commit, so only the list knows when.
+ */
 function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
-  const rowCountRef = use(RowCountContext);
+  const listRef = use(ListRefContext);
   return (
     <View
       {...props}
       onLayout={(event) => {
-        if (index < rowCountRef.current) onLayout?.(event);
+        if (listRef.current?.getLayout(index)) onLayout?.(event);
       }}
     />
   );
@@ -65,17 +70,16 @@ export function ListScreen<Entry extends { id: string }>({
   const refreshControl = useSyncRefreshControl();
   const surface = { backgroundColor: colors.card, borderColor: colors.divider };
   const listRef = useRef<FlashListRef<Entry>>(null);
-  const rowCountRef = useRef(rows.length);
+  const appliedResetKey = useRef(scrollResetKey);
   useLayoutEffect(() => {
-    rowCountRef.current = rows.length;
-  }, [rows.length]);
-  useLayoutEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [scrollResetKey],
-  );
+    // A layout effect also runs again when a frozen screen resumes, which must keep its offset.
+    if (appliedResetKey.current === scrollResetKey) return;
+    appliedResetKey.current = scrollResetKey;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   return (
     <ScreenFrame {...props}>
-      <RowCountContext value={rowCountRef}>
+      <ListRefContext value={listRef}>
         <FlashList
           ref={listRef}
           CellRendererComponent={ListCell}
@@ -107,7 +111,7 @@ export function ListScreen<Entry extends { id: string }>({
           refreshControl={refreshControl}
           contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
         />
-      </RowCountContext>
+      </ListRefContext>
     </ScreenFrame>
   );
 }
