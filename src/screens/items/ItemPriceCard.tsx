@@ -50,7 +50,7 @@ function PriceBreakdown({ item, price }: { item: Item; price: ItemPrice }): Reac
     percent: `Making · ${formatter.formatPercent(item.makingValue)}`,
     flat: 'Making · flat',
   };
-  const metalFormula = `${formatter.formatWeight(price.netWt)}\u00a0×\u00a0${formatter.formatRate(price.rate)}`;
+  const metalFormula = `${formatter.formatWeight(price.netWt)} ×\u00a0${formatter.formatRate(price.rate)}`;
   return (
     <VStack gap={8}>
       <LeadAmount amount={price.lineTotal} />
