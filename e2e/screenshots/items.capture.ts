@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { TestBusiness } from '../support/api';
+import { holdHistoryRequests } from '../support/history';
 import { findText, pressButton, setSwitches, test } from '../support/phone';
 import { addPhotos, drawPhoto } from '../support/photos';
 import { captureScreen, signInToDemo } from '../support/screenshots';
@@ -11,6 +12,17 @@ const LONG_NAME = 'Antique temple necklace with uncut diamonds and Basra pearls'
 
 async function scrollToText(page: Page, text: string | RegExp) {
   await findText(page, text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Older rows are offered only to a business that is older than the working set. */
+async function backdateBusiness(page: Page, business: TestBusiness) {
+  const { createdAt } = (await business.pullRows()).businesses[0]!;
+  await page.route(/\/sync\?/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(createdAt, '2020-01-01T00:00:00.000Z');
+    await route.fulfill({ response, body });
+  });
+  await business.pushMutation('update_business', { name: 'Test older business' });
 }
 
 test('inventory', async ({ openPhone }) => {
@@ -27,9 +39,36 @@ test('inventory', async ({ openPhone }) => {
   await pressButton(page, 'Clear search');
   await pressButton(page, 'Status');
   await captureScreen(page, 'items/list-filter');
-  await page.getByRole('radio', { name: 'Sold' }).click();
+  await page.getByRole('radio', { name: 'Sold', exact: true }).click();
   await page.getByRole('button', { name: /Sold$/ }).nth(1).click();
   await captureScreen(page, 'items/detail-sold');
+});
+
+test('an item that is older than the replica', async ({ openPhone }) => {
+  const page = await openPhone({ credentials: (await TestBusiness.create()).owner });
+  const failRequests = await holdHistoryRequests(page);
+  await page.goto(`/items/${randomUUID()}`);
+  await page.getByRole('heading', { name: 'Piece' }).waitFor();
+  await captureScreen(page, 'items/detail-loading');
+  failRequests();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'items/detail-failed');
+});
+
+test('a sold-out inventory, and its older sold items', async ({ openPhone }) => {
+  const business = await TestBusiness.create();
+  await business.setRates();
+  await business.postInvoice(await business.createItem());
+  const page = await openPhone({ credentials: business.owner, path: '/inventory' });
+  await captureScreen(page, 'items/list-sold-out');
+  await backdateBusiness(page, business);
+  const failRequests = await holdHistoryRequests(page);
+  await pressButton(page, 'Show sold pieces');
+  await pressButton(page, 'Show older sold pieces');
+  await captureScreen(page, 'items/list-history-loading');
+  failRequests();
+  await findText(page, /Try again/).waitFor();
+  await captureScreen(page, 'items/list-history-failed');
 });
 
 test('item form', async ({ openPhone }) => {

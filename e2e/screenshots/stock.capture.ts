@@ -74,6 +74,9 @@ test('new transfer', async ({ openPhone }) => {
 test('raw stock', async ({ openPhone }) => {
   const page = await openPhone({ credentials: await signInToDemo(), path: '/lots' });
   await captureScreen(page, 'stock/lots');
+  await page.getByRole('searchbox').fill('opal');
+  await captureScreen(page, 'stock/lots-no-match');
+  await pressButton(page, 'Clear search');
   await page
     .getByRole('button', { name: /24K gold/ })
     .first()
@@ -104,6 +107,15 @@ test('raw stock', async ({ openPhone }) => {
   await page.goto('/low-stock');
   await page.getByRole('heading', { name: 'Low stock' }).waitFor();
   await captureScreen(page, 'stock/low-stock');
+});
+
+test('screens that sales staff cannot change', async ({ openPhone }) => {
+  const page = await openPhone({ credentials: await signInToDemo('sales'), path: '/lots' });
+  await pressButton(page, /24K gold/);
+  await captureScreen(page, 'stock/lot-sales-role');
+  await page.goto('/transfers');
+  await page.getByText("Your role can't open this").waitFor();
+  await captureScreen(page, 'stock/transfers-denied');
 });
 
 test('a new business', async ({ openPhone }) => {
