@@ -5,6 +5,9 @@ import { sumAmounts } from './decimals';
 import { filterByChunk, memoizeByReference, type Table } from './table';
 import type { Sale } from './types';
 
+/** The server's limit on the lines of an order or an invoice. */
+export const MAX_SALE_LINES = 200;
+
 export function isStandingInvoice(sale: Sale): boolean {
   return sale.kind === 'invoice' && sale.status !== 'void';
 }

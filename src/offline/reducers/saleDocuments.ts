@@ -3,12 +3,11 @@ import { roundHalfUp } from '@/domain/decimals';
 import { RuleError } from '@/domain/errors';
 import { calculateLineAmounts, calculateSaleTotals } from '@/domain/pricing';
 import { PENDING_VERSION } from '@/domain/replica';
+import { MAX_SALE_LINES } from '@/domain/sales';
 import { filterByChunk } from '@/domain/table';
 import type { Item, Sale, Schemas } from '@/domain/types';
 
 import type { Draft } from './draft';
-
-const MAX_SALE_LINES = 200;
 
 const listHeldItems = filterByChunk((item: Item) => item.holderId !== null);
 

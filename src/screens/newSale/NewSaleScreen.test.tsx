@@ -1,37 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import {
-  createTestCustomer,
-  createTestItem,
   createTestPage,
   createTestRate,
   SECOND_BRANCH_ID,
   type TestRows,
   TWO_BRANCHES,
 } from '@/testing/builders';
-import {
-  fillField,
-  flushUpdates,
-  pressControl,
-  renderApp,
-  type RenderOptions,
-} from '@/testing/renderApp';
-
-const ring = createTestItem({ barcode: '000123' });
-const chain = createTestItem({ sku: 'CH-00001', name: 'Rope chain' });
-const customer = createTestCustomer();
-const RING_SALE_PATH = `/sales/new?itemId=${ring.id}`;
-const RATES = [createTestRate(), createTestRate({ purity: 999, ratePerGram: '6550' })];
-
-function renderNewSale({ rows, ...options }: RenderOptions = {}) {
-  return renderApp({
-    path: RING_SALE_PATH,
-    rows: { items: [ring, chain], customers: [customer], metalRates: RATES, ...rows },
-    ...options,
-  });
-}
+import { chain, customer, renderNewSale, ring, RING_SALE_PATH } from '@/testing/newSale';
+import { fillField, flushUpdates, pressControl } from '@/testing/renderApp';
 
 /** Returns a function that delivers rows changed on another device. */
 async function renderOnlineSale() {
@@ -42,11 +20,6 @@ async function renderOnlineSale() {
     act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
     await flushUpdates();
   };
-}
-
-async function navigateTo(path: string) {
-  act(() => router.navigate(path));
-  await flushUpdates();
 }
 
 async function addExchange(weight: string, deductionPct: string) {
@@ -107,6 +80,45 @@ describe('adding items', () => {
     await pressControl('Remove from sale');
 
     expect(screen.getByText('Add the first piece')).toBeOnTheScreen();
+  });
+
+  test('removing the last line drops the discount', async () => {
+    const app = await renderNewSale();
+    await pressControl('Discount');
+    await fillField('Discount amount', '500');
+    await pressControl('Apply discount');
+
+    await pressControl(/Lotus ring/);
+    await pressControl('Remove from sale');
+    await app.restartApp(RING_SALE_PATH);
+
+    expect(screen.getByText('₹63,602.50')).toBeOnTheScreen();
+  });
+
+  test('an empty cart can start with old gold', async () => {
+    await renderNewSale({ path: '/sales/new' });
+
+    await pressControl('Start with old gold');
+    await fillField('Weight', '8');
+    await pressControl('Add old gold');
+
+    expect(screen.getByText('−₹47,998.40')).toBeOnTheScreen();
+  });
+
+  test('the PDF lists the items in scan order', async () => {
+    const app = await renderNewSale({ path: '/sales/new' });
+    await pressControl('Scan');
+    await app.scanCode('CH-00001');
+    await app.scanCode('000123');
+
+    await pressControl('Post invoice');
+    await pressControl('Confirm and post');
+    await pressControl('Share PDF');
+
+    expect(app.services.sharePdf).toHaveBeenCalledWith(
+      expect.stringMatching(/Rope chain[^]*Lotus ring/),
+      expect.any(String),
+    );
   });
 
   test('an item sold offline is refused as sold after a restart', async () => {
@@ -204,81 +216,5 @@ describe('pricing', () => {
 
     expect(screen.getByText(/was sold on invoice BR1-000007/)).toBeOnTheScreen();
     expect(getPostButton()).toBeDisabled();
-  });
-});
-
-describe('keeping the cart', () => {
-  test('the cart survives a restart', async () => {
-    const app = await renderNewSale();
-
-    await app.restartApp('/sales/new');
-
-    expect(screen.getByText('Lotus ring')).toBeOnTheScreen();
-  });
-
-  test('an item link adds to the open cart and says so', async () => {
-    const app = await renderNewSale();
-
-    await app.restartApp(`/sales/new?itemId=${chain.id}`);
-
-    expect(screen.getByText('Added to the sale that was already open.')).toBeOnTheScreen();
-    expect(screen.getByText('₹1,27,205.00')).toBeOnTheScreen();
-  });
-
-  test('declining a customer link keeps the open cart', async () => {
-    const app = await renderNewSale();
-    await app.restartApp(`/sales/new?customerId=${customer.id}`);
-
-    await pressControl('Stay on the open sale');
-
-    expect(screen.getByText('Lotus ring')).toBeOnTheScreen();
-    expect(screen.getByText('Walk-in')).toBeOnTheScreen();
-  });
-
-  test('accepting a customer link saves the open cart as a draft', async () => {
-    const app = await renderNewSale();
-    await app.restartApp(`/sales/new?customerId=${customer.id}`);
-
-    await pressControl('Save as draft and continue');
-
-    expect(screen.getByText('Test customer')).toBeOnTheScreen();
-    await navigateTo('/sales');
-    expect(screen.getByText('Draft · Lotus ring · 11 Jan')).toBeOnTheScreen();
-  });
-
-  test('a draft reserves nothing, and resumes after a restart', async () => {
-    const app = await renderNewSale();
-    await pressControl('Save as draft');
-    await app.restartApp('/sales');
-
-    await pressControl(/Draft · Lotus ring/);
-
-    expect(screen.getByText('₹63,602.50')).toBeOnTheScreen();
-    expect(await app.readOutbox()).toEqual([]);
-    await pressControl('Back');
-    expect(screen.queryByText(/Draft · /)).toBeNull();
-  });
-
-  test('a deleted draft leaves the list', async () => {
-    const app = await renderNewSale();
-    await pressControl('Save as draft');
-    await app.restartApp('/sales');
-
-    await pressControl('Delete draft for Walk-in');
-    await pressControl('Delete draft');
-
-    expect(screen.getByText('No sales yet')).toBeOnTheScreen();
-  });
-
-  test('saving a walk-in cart as an order asks for the customer first', async () => {
-    const app = await renderNewSale();
-
-    await pressControl('Save order');
-    await pressControl(/Test customer/);
-
-    expect(await app.readOutbox()).toMatchObject([
-      { type: 'save_order', payload: { customerId: customer.id, lines: [{ itemId: ring.id }] } },
-    ]);
-    expect(screen.getByText('Estimate')).toBeOnTheScreen();
   });
 });

@@ -1,18 +1,14 @@
-import Big from 'big.js';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { HStack } from '@/components/Stack';
 import { RuleError } from '@/domain/errors';
 import { createId, getShortReference } from '@/domain/ids';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -23,6 +19,7 @@ import { CustomerPickerSheet } from '@/screens/shared/CustomerPickerSheet';
 import { EMPTY_CART, type SaleTerms } from '@/stores/cart';
 import { confirmAction, showToast } from '@/stores/feedback';
 
+import { CartActions } from './CartActions';
 import { hasContents } from './cartEdits';
 import { CartFooter } from './CartFooter';
 import { CartLines } from './CartLines';
@@ -49,6 +46,7 @@ export function NewSaleScreen(): ReactElement {
   const openOrder = linkedOrder?.status === 'order' ? linkedOrder : undefined;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheetName(null);
+  const openExchange = (): void => setSheetName('exchange');
 
   const { checkout } = pricedCart;
   const acceptedCheckout =
@@ -113,7 +111,6 @@ export function NewSaleScreen(): ReactElement {
     if (customerId && sheetName === 'orderCustomer') saveOrder(customerId);
   }
 
-  const hasDiscount = Big(cart.discount).gt(0);
   return (
     <Screen
       title="New sale"
@@ -143,32 +140,28 @@ export function NewSaleScreen(): ReactElement {
       <CustomerCard customer={customer} onPress={() => setSheetName('customer')} />
       <ItemFinder handle={handle}>
         {hasContents(cart) ? (
-          <CartLines handle={handle} onEditExchange={() => setSheetName('exchange')} />
+          <>
+            <CartLines handle={handle} onEditExchange={openExchange} />
+            <CartActions
+              cart={cart}
+              onAddExchange={openExchange}
+              onEditDiscount={() => setSheetName('discount')}
+              onSaveDraft={saveDraft}
+            />
+          </>
         ) : (
           <EmptyState
             icon={ScanBarcode}
             title="Add the first piece"
-            message="Scan its tag, or search by name or SKU."
+            message="Scan its tag, or search for it."
+            action={{
+              label: 'Start with old gold',
+              variant: 'link',
+              icon: Repeat2,
+              onPress: openExchange,
+            }}
           />
         )}
-        <HStack wrap justify={hasContents(cart) ? 'flex-start' : 'center'} style={{ rowGap: 0 }}>
-          {!cart.exchange && (
-            <Chip label="Old gold" icon={Repeat2} onPress={() => setSheetName('exchange')} />
-          )}
-          {(cart.lines.length > 0 || hasDiscount) && (
-            <Chip
-              label={
-                hasDiscount
-                  ? `Discount ${formatter.formatMoney(Big(cart.discount).neg())}`
-                  : 'Discount'
-              }
-              icon={Tag}
-              isSelected={hasDiscount}
-              onPress={() => setSheetName('discount')}
-            />
-          )}
-          {hasContents(cart) && <Chip label="Save as draft" onPress={saveDraft} />}
-        </HStack>
       </ItemFinder>
 
       {(sheetName === 'customer' || sheetName === 'orderCustomer') && (

@@ -1,11 +1,10 @@
 /** Changes to a cart's contents. Each returns a new cart. */
 import { RuleError } from '@/domain/errors';
 import { describeItemState, isItemSellable } from '@/domain/items';
+import { MAX_SALE_LINES } from '@/domain/sales';
 import type { Table } from '@/domain/table';
 import type { Branch, Item, Sale } from '@/domain/types';
 import type { Cart } from '@/stores/cart';
-
-const MAX_CART_LINES = 200;
 
 export interface SellingLocation {
   branchId: string;
@@ -39,19 +38,20 @@ export function addItem(cart: Cart, item: Item, location: SellingLocation): Cart
   }
   const unavailableError = findUnavailableError(cart, item, location);
   if (unavailableError) throw unavailableError;
-  if (cart.lines.length >= MAX_CART_LINES) {
+  if (cart.lines.length >= MAX_SALE_LINES) {
     throw new RuleError(
       'too_many_lines',
-      `A sale holds at most ${MAX_CART_LINES} pieces. Post this one, then start another.`,
+      `A sale holds at most ${MAX_SALE_LINES} pieces. Post this one, then start another.`,
     );
   }
   const { id: itemId, name, category } = item;
   return { ...cart, lines: [...cart.lines, { itemId, name, category }] };
 }
 
+/** The discount and the quote go with the last line, so that the next sale does not inherit them. */
 export function removeItem(cart: Cart, itemId: string): Cart {
   const lines = cart.lines.filter((line) => line.itemId !== itemId);
-  return { ...cart, lines, quote: lines.length > 0 ? cart.quote : null };
+  return lines.length > 0 ? { ...cart, lines } : { ...cart, lines, discount: '0', quote: null };
 }
 
 /** The order's estimate becomes the quote, so a different total today must be accepted. */

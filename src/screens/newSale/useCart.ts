@@ -9,7 +9,7 @@ import { useLocalValue, useWorkspace } from '@/hooks/useWorkspace';
 import { CART, type Cart, SALE_DRAFTS } from '@/stores/cart';
 import { showToast } from '@/stores/feedback';
 
-import { addItem, removeItem } from './cartEdits';
+import { addItem, hasContents, removeItem } from './cartEdits';
 import { priceCart, type PricedCart, type PricingContext } from './cartPricing';
 
 export interface CartHandle {
@@ -68,8 +68,11 @@ export function useCart(): CartHandle {
   }
 
   function saveDraft(): void {
+    const currentCart = localValues.getValue(CART);
+    // A second tap can precede the next render, after the first has emptied the cart.
+    if (!hasContents(currentCart)) return;
     const savedAt = new Date(engine.getCurrentTime()).toISOString();
-    const draft = { id: createId(), savedAt, cart: localValues.getValue(CART) };
+    const draft = { id: createId(), savedAt, cart: currentCart };
     setDrafts((drafts) => [draft, ...drafts]);
   }
 
