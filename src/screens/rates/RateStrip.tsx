@@ -1,28 +1,42 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
 import { formatPurityLabel } from '@/domain/labels';
 import { compareAlloys } from '@/domain/rates';
 import type { MetalRate } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 
-/** Three columns leave fewer empty cells than four for these counts. */
-const THREE_COLUMN_COUNTS = [1, 2, 3, 5, 6, 9];
+import { calculateColumnCount, COLUMN_GAP, getFontSizes } from './rateGrid';
 
-/** Rates in columns, which wrap early where the figures need the room. */
+/** The screen's gutter and the card's padding, on both sides. */
+const HORIZONTAL_INSET = 4 * SPACING.gutter;
+
+/** Rates in one row where they fit, and otherwise in equal columns. It fills a card's width. */
 export function RateStrip({ rates }: { rates: readonly MetalRate[] }): ReactElement {
   const formatter = useFormatter();
-  const minWidth = THREE_COLUMN_COUNTS.includes(rates.length) ? '33.3%' : '25%';
+  const { width, fontScale } = useWindowDimensions();
+  const cells = [...rates].sort(compareAlloys).map((rate) => ({
+    id: rate.id,
+    label: formatPurityLabel(rate.metal, rate.purity),
+    figure: formatter.formatRate(rate.ratePerGram),
+  }));
+  const columnCount = calculateColumnCount(cells, (width - HORIZONTAL_INSET) / fontScale);
+  const fontSizes = getFontSizes(cells.length);
+  const cellSize: ViewStyle =
+    columnCount === cells.length
+      ? { flexGrow: 1 }
+      : { minWidth: `${Math.floor(100 / columnCount)}%` };
   return (
     <View style={styles.strip}>
-      {[...rates].sort(compareAlloys).map((rate) => (
-        <View key={rate.id} accessible style={[styles.cell, { minWidth }]}>
-          <Text variant="badge" color="gold">
-            {formatPurityLabel(rate.metal, rate.purity)}
+      {cells.map(({ id, label, figure }) => (
+        <View key={id} accessible style={[styles.cell, cellSize]}>
+          <Text variant="badge" color="gold" style={{ fontSize: fontSizes.label }}>
+            {label}
           </Text>
-          <Text variant="figure" style={styles.figure}>
-            {formatter.formatRate(rate.ratePerGram)}
+          <Text variant="figure" style={{ fontSize: fontSizes.figure }}>
+            {figure}
           </Text>
         </View>
       ))}
@@ -31,7 +45,6 @@ export function RateStrip({ rates }: { rates: readonly MetalRate[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginRight: -10 },
-  cell: { paddingRight: 10 },
-  figure: { fontSize: 17 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginRight: -COLUMN_GAP },
+  cell: { paddingRight: COLUMN_GAP },
 });

@@ -5,7 +5,7 @@ import {
   createTestReplica,
 } from '@/testing/builders';
 
-import { isLargeChange, listOfferedAlloys, suggestRate } from './rateForm';
+import { isLargeChange, listNewRates, listOfferedAlloys, suggestRate } from './rateForm';
 
 test('the offered alloys are those on hand, those last rated, and fine gold', () => {
   const replica = createTestReplica({
@@ -49,4 +49,20 @@ test.each([
   ['4799.99', true],
 ])('from 6000 to %s is a large change: %s', (newRate, isExpectedLarge) => {
   expect(isLargeChange('6000', newRate)).toBe(isExpectedLarge);
+});
+
+describe('after another device changes a prefilled rate from 6000 to 6100', () => {
+  const alloys = [{ metal: 'gold', purity: 916 }] as const;
+  const prefilledRates = new Map([['gold-916', createTestRate({ ratePerGram: '6000' })]]);
+  const todayRates = new Map([['gold-916', createTestRate({ ratePerGram: '6100' })]]);
+
+  test('the untouched value is not saved', () => {
+    expect(listNewRates(alloys, { 'gold-916': '6000' }, todayRates, prefilledRates)).toEqual([]);
+  });
+
+  test('a typed value is saved', () => {
+    expect(listNewRates(alloys, { 'gold-916': '6050' }, todayRates, prefilledRates)).toEqual([
+      { metal: 'gold', purity: 916, ratePerGram: '6050' },
+    ]);
+  });
 });

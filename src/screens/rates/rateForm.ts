@@ -78,17 +78,24 @@ export function suggestRate(source: RateEntry, purity: number, scale: number): s
   return Big(roundHalfUp(rate, rate.gte(WHOLE_RATE_THRESHOLD) ? 0 : scale)).toFixed();
 }
 
-/** The filled-in rates that are not already in force. */
+/**
+ * The filled-in rates that are not already in force. A value left as in `prefilledRates` does not
+ * replace a rate that another device set while the form was open.
+ */
 export function listNewRates(
   alloys: readonly Alloy[],
   values: RateValues,
   todayRates: DailyRates,
+  prefilledRates: ReadonlyMap<string, MetalRate>,
 ): RateEntry[] {
   return alloys.flatMap((alloy) => {
-    const ratePerGram = values[getRateKey(alloy)];
-    const current = todayRates.get(getRateKey(alloy));
-    if (!ratePerGram || (current && Big(current.ratePerGram).eq(ratePerGram))) return [];
-    return [{ ...alloy, ratePerGram }];
+    const key = getRateKey(alloy);
+    const ratePerGram = values[key];
+    if (!ratePerGram) return [];
+    const isUnchanged = [todayRates.get(key), prefilledRates.get(key)].some(
+      (rate) => rate && Big(rate.ratePerGram).eq(ratePerGram),
+    );
+    return todayRates.has(key) && isUnchanged ? [] : [{ ...alloy, ratePerGram }];
   });
 }
 

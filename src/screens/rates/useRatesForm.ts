@@ -44,18 +44,19 @@ export function useRatesForm(): RatesForm {
   const metalRates = useTable('metalRates');
   const todayRates = useTodayRates();
   const latestRates = useMemo(() => getLatestRates(metalRates), [metalRates]);
+  const [prefilledRates] = useState(latestRates);
   const [alloys, setAlloys] = useState(() => listOfferedAlloys({ items, rawLots, metalRates }));
   const [suggestionSources, setSuggestionSources] = useState<Record<string, Alloy | null>>({});
   const typedKeys = useRef(new Set<string>());
   const limits = getUnitPriceLimits(formatter.currencyScale);
 
   function getPrefilledText(alloy: Alloy): string {
-    const rate = latestRates.get(getRateKey(alloy));
+    const rate = prefilledRates.get(getRateKey(alloy));
     return formatter.formatInput(rate && Big(rate.ratePerGram).toFixed());
   }
 
   async function confirmLargeChanges(values: RateValues): Promise<boolean> {
-    const lines = listNewRates(alloys, values, todayRates).flatMap((rate) => {
+    const lines = listNewRates(alloys, values, todayRates, prefilledRates).flatMap((rate) => {
       const previousRate = latestRates.get(getRateKey(rate))?.ratePerGram;
       if (!previousRate || !isLargeChange(previousRate, rate.ratePerGram)) return [];
       const change = `${formatter.formatRate(previousRate)} to ${formatter.formatRate(rate.ratePerGram)}`;
@@ -71,7 +72,7 @@ export function useRatesForm(): RatesForm {
   }
 
   async function saveRates(values: RateValues): Promise<void> {
-    const rates = listNewRates(alloys, values, todayRates).map((rate) => ({
+    const rates = listNewRates(alloys, values, todayRates, prefilledRates).map((rate) => ({
       id: createId(),
       ...rate,
     }));
