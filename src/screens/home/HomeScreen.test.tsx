@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createId } from '@/domain/ids';
 import {
   BRANCH_ID,
+  createTestBranch,
   createTestBusiness,
   createTestItem,
   createTestLot,
@@ -46,6 +47,14 @@ describe('the header', () => {
     expect(screen.getByRole('heading', { name: 'Good afternoon' })).toBeOnTheScreen();
     expect(screen.getByText('Main branch · Mon 11 Jan')).toBeOnTheScreen();
     expect(screen.getByText('Synced')).toBeOnTheScreen();
+  });
+
+  test('puts the date before a long branch name', async () => {
+    const branches = [createTestBranch({ name: 'North market wholesale branch' })];
+
+    await renderApp({ rows: { branches } });
+
+    expect(screen.getByText('Mon 11 Jan · North market wholesale branch')).toBeOnTheScreen();
   });
 
   test('says Syncing while a write is unanswered', async () => {

@@ -41,6 +41,14 @@ const STOCK_TILES: DestinationName[] = [
   'settings',
 ];
 
+const SHORT_BRANCH_NAME_LENGTH = 16;
+
+/** The label is truncated at its end, so a long `branchName` follows `date`. */
+function formatHeaderLabel(branchName: string, date: string): string {
+  const isShort = branchName.length <= SHORT_BRANCH_NAME_LENGTH;
+  return isShort ? `${branchName} · ${date}` : `${date} · ${branchName}`;
+}
+
 /** Offline, the screen's banner takes its place. */
 function SyncBadge(): ReactElement | null {
   const isBusy = useSyncState(
@@ -62,7 +70,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       isRoot
-      label={`${branch.name} · ${wallClock.format('ddd D MMM')}`}
+      label={formatHeaderLabel(branch.name, wallClock.format('ddd\u00a0D\u00a0MMM'))}
       labelAccessory={<SyncBadge />}
       title={getGreeting(wallClock.hour())}
     >

@@ -138,7 +138,7 @@ export function SummaryCard(): ReactElement {
           <Stat
             value={formatter.formatNumber(countOpenOrders(sales, branch.id))}
             label="Open orders"
-            onPress={() => router.navigate('/sales')}
+            onPress={() => router.navigate(`/sales?filter=orders&branchId=${branch.id}`)}
           />
         )}
       </HStack>

@@ -68,6 +68,18 @@ describe('an invoice', () => {
     );
   });
 
+  test('that waits to sync is shared offline as a provisional receipt', async () => {
+    const app = await renderSale({ number: null });
+    expect(screen.getByText(/Offline\./)).toBeOnTheScreen();
+
+    await pressControl('Share PDF');
+
+    expect(app.services.sharePdf).toHaveBeenCalledWith(
+      expect.stringContaining('Provisional receipt'),
+      'Provisional-5CA1AB1E.pdf',
+    );
+  });
+
   test('refuses a payment above its balance', async () => {
     const app = await renderSale();
 
@@ -155,6 +167,15 @@ describe('voiding', () => {
     await chooseMenuAction(/Void invoice/);
 
     expect(screen.getByText('Old gold is 5.000 g short.')).toBeOnTheScreen();
+  });
+
+  test('states that an item named in a review goes back into stock', async () => {
+    const namedItem = createTestItem({ sku: 'RG-00413', status: 'sold', holderId: SALE_ID });
+    await renderSale({}, { rows: { items: [{ ...ring, holderId: createId() }, namedItem] } });
+
+    await chooseMenuAction(/Void invoice/);
+
+    expect(screen.getByText(/goes back into stock/)).toBeOnTheScreen();
   });
 
   test('states that an item sold on another invoice stays sold', async () => {

@@ -26,7 +26,7 @@ function InvoiceDetail({ invoice }: { invoice: Sale }): ReactElement {
 
   async function recordPayment(payment: Schemas['PaymentInput']): Promise<void> {
     await workspace.submit('record_payment', { ...payment, saleId: invoice.id });
-    showToast('Payment recorded.');
+    showToast('Payment recorded');
   }
 
   return (
@@ -96,7 +96,7 @@ function OrderDetail({ order }: { order: Sale }): ReactElement {
     });
     if (!isConfirmed) return;
     await workspace.submit('cancel_order', { saleId: order.id });
-    showToast('Order cancelled.');
+    showToast('Order cancelled');
   });
 
   return (

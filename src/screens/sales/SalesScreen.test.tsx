@@ -68,6 +68,14 @@ test.each([
   expect(listShownNumbers()).toEqual([number]);
 });
 
+test("Home's open order count leads to those orders", async () => {
+  await renderApp({ role: 'sales', rows: { sales } });
+
+  await pressControl('Open orders');
+
+  expect(listShownNumbers()).toEqual(['BR1-O-000001']);
+});
+
 test('a search with no match can be cleared', async () => {
   await renderApp({ path: '/sales', rows: { sales } });
   await fillField(SEARCH_LABEL, 'no such sale');

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -17,11 +17,11 @@ import { SearchField } from '@/components/SearchField';
 import { listOptions } from '@/domain/labels';
 import { calculateDailySales } from '@/domain/sales';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasHistory } from '@/hooks/useHasHistory';
 import { useHistory } from '@/hooks/useHistory';
-import { useActiveBranches, useBusiness, useTable } from '@/hooks/useReplica';
-import { useCurrentMinute, useToday } from '@/hooks/useToday';
+import { useActiveBranches, useRow, useTable } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
 import { useLocalValue } from '@/hooks/useWorkspace';
-import { DAY_MS, WORKING_SET_DAYS } from '@/offline/pruning';
 import { SaleRow } from '@/screens/shared/SaleRow';
 import { CART, SALE_DRAFTS, type SaleDraft } from '@/stores/cart';
 
@@ -81,22 +81,37 @@ function useMatchingDrafts({ query, filter }: SaleCriteria): SaleDraft[] {
   }, [drafts, customers, query, filter]);
 }
 
-function useTodayLabel(branchId: string | null): string {
+/** Names the filtered branch, whose chip may be scrolled out of view. */
+function useHeaderLabel(branchId: string | null): string {
   const formatter = useFormatter();
+  const branch = useRow('branches', branchId);
   const sales = useTable('sales');
   const today = useToday();
   const [dailySales] = useMemo(
     () => calculateDailySales(sales, [today], branchId),
     [sales, today, branchId],
   );
-  if (!dailySales?.invoices.length) return 'Invoices and orders';
-  return `${formatter.formatCount(dailySales.invoices.length, 'invoice')} today`;
+  const invoiceCount = dailySales?.invoices.length ?? 0;
+  if (invoiceCount === 0) return branch?.name ?? 'Invoices and orders';
+  const countText = `${formatter.formatCount(invoiceCount, 'invoice')} today`;
+  return branch ? `${branch.name} · ${countText}` : countText;
 }
 
-/** The device holds every sale of a business that is younger than the working set. */
-function useHasHistory(): boolean {
-  const ageMs = useCurrentMinute() - Date.parse(useBusiness().createdAt);
-  return ageMs > WORKING_SET_DAYS * DAY_MS;
+/** The status and the branch are route parameters, so that other screens can link to a filter. */
+function useSaleCriteria(): [SaleCriteria, (changes: Partial<SaleCriteria>) => void] {
+  const params = useLocalSearchParams<{ filter?: string; branchId?: string }>();
+  const [query, setQuery] = useState('');
+  const filter = FILTER_OPTIONS.find(({ value }) => value === params.filter)?.value ?? 'all';
+  const branchId = useActiveBranches().find(({ id }) => id === params.branchId)?.id ?? null;
+  const criteria = useMemo(() => ({ query, filter, branchId }), [query, filter, branchId]);
+
+  function updateCriteria(changes: Partial<SaleCriteria>): void {
+    if (changes.query !== undefined) setQuery(changes.query);
+    if (changes.filter !== undefined) router.setParams({ filter: changes.filter });
+    if (changes.branchId !== undefined) router.setParams({ branchId: changes.branchId ?? '' });
+  }
+
+  return [criteria, updateCriteria];
 }
 
 export function SalesScreen(): ReactElement {
@@ -104,7 +119,7 @@ export function SalesScreen(): ReactElement {
   const sales = useTable('sales');
   const branches = useActiveBranches();
   const [cart] = useLocalValue(CART);
-  const [typedCriteria, setCriteria] = useState(NO_CRITERIA);
+  const [typedCriteria, updateCriteria] = useSaleCriteria();
   const criteria = useDeferredValue(typedCriteria);
   const { filter, branchId } = criteria;
   const search = criteria.query.trim();
@@ -123,26 +138,26 @@ export function SalesScreen(): ReactElement {
   const hasHistory = useHasHistory() && hasOlderSales(filter);
   const matchingSales = hasHistory ? history.rows : recentSales;
   const rows = useMemo(() => [...drafts, ...matchingSales], [drafts, matchingSales]);
-  const emptyState = search === '' && branchId === null ? EMPTY_STATES[filter] : undefined;
+  const emptyState = search === '' ? EMPTY_STATES[filter] : undefined;
 
   return (
     <ListScreen
       isRoot
       title="Sales"
-      label={useTodayLabel(branchId)}
+      label={useHeaderLabel(branchId)}
       actions={<IconButton icon={Plus} label="New sale" variant="primary" onPress={openNewSale} />}
       toolbar={
         <>
           <SearchField
             label="Number, reference or customer"
             value={typedCriteria.query}
-            onChange={(query) => setCriteria({ ...typedCriteria, query })}
+            onChange={(query) => updateCriteria({ query })}
           />
           <ChipRow>
             <ChoiceChips
               options={FILTER_OPTIONS}
               value={typedCriteria.filter}
-              onChange={(value) => setCriteria({ ...typedCriteria, filter: value })}
+              onChange={(value) => updateCriteria({ filter: value })}
             />
             {branches.length > 1 && (
               <FilterChip
@@ -150,7 +165,7 @@ export function SalesScreen(): ReactElement {
                 allLabel="All branches"
                 options={branches.map(({ id, name }) => ({ value: id, label: name }))}
                 value={typedCriteria.branchId}
-                onChange={(value) => setCriteria({ ...typedCriteria, branchId: value })}
+                onChange={(value) => updateCriteria({ branchId: value })}
               />
             )}
           </ChipRow>
@@ -174,7 +189,7 @@ export function SalesScreen(): ReactElement {
         emptyState ? (
           <EmptyState {...emptyState} />
         ) : (
-          <NoMatchState onClear={() => setCriteria(NO_CRITERIA)} />
+          <NoMatchState onClear={() => updateCriteria(NO_CRITERIA)} />
         )
       }
       listFooter={hasHistory && <HistoryFooter history={history} noun="sales" />}

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
@@ -36,7 +36,12 @@ function StockEffect({ invoice }: { invoice: Sale }): ReactElement {
   const sentences = unaffectedItems.map(
     (item) => `${describeItemState(item, branches)} That does not change.`,
   );
-  if (unaffectedItems.length < invoice.lines.length) {
+  // An item named in a review is held by the invoice without being one of its lines.
+  const holdsItems = useMemo(
+    () => items.getAll().some((item) => item.holderId === invoice.id),
+    [items, invoice.id],
+  );
+  if (holdsItems || unaffectedItems.length < invoice.lines.length) {
     sentences.unshift('What was sold on it goes back into stock.');
   }
   return <Text color="muted">{sentences.join(' ')}</Text>;
@@ -85,7 +90,7 @@ export function VoidInvoiceSheet({
       // An invoice read from history cannot show a queued void, so it waits for the server.
       if (isHeld) await workspace.submit('void_invoice', payload);
       else await workspace.submitOnline('void_invoice', payload);
-      showToast('Invoice voided.');
+      showToast('Invoice voided');
     },
     onSaved: onClose,
   });
