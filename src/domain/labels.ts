@@ -46,6 +46,11 @@ export const ITEM_STATUS_LABELS: Record<ItemStatus, string> = {
   missing: 'Missing',
 };
 
+export const TAX_BASE_LABELS = {
+  after_exchange: 'After old gold',
+  before_exchange: 'Before old gold',
+};
+
 export const MAKING_MODE_LABELS: Record<MakingMode, string> = {
   per_gram: 'Per gram',
   percent: 'Percent',

@@ -22,7 +22,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<void> }): R
     const timer = setInterval(() => setNowMs(Date.now()), TICK_MS);
     return () => clearInterval(timer);
   }, [isWaiting]);
-  const [resend, isResending] = useAsyncAction(async () => {
+  const [resendCode, isResending] = useAsyncAction(async () => {
     await onResend();
     setNowMs(Date.now());
     setSentAtMs(Date.now());
@@ -38,7 +38,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<void> }): R
       icon={RotateCcw}
       label="Send a new code"
       isLoading={isResending}
-      onPress={resend}
+      onPress={resendCode}
     />
   );
 }

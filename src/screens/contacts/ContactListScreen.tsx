@@ -53,7 +53,7 @@ export function ContactListScreen({ kind }: { kind: ContactKind }): ReactElement
           icon={kind.icon}
           title={`No ${kind.collection} yet`}
           message={kind.firstUseMessage}
-          action={{ label: `Add your first ${kind.noun}`, icon: Plus, onPress: openForm }}
+          action={{ label: `Add a ${kind.noun}`, icon: Plus, onPress: openForm }}
         />
       );
     }

@@ -23,7 +23,7 @@ describe('the list', () => {
   test('offers the first customer on first use', async () => {
     const app = await renderApp({ path: '/customers' });
 
-    await pressControl('Add your first customer');
+    await pressControl('Add a customer');
 
     expect(app.getPathname()).toBe('/customers/new');
   });

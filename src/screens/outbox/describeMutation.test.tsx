@@ -147,3 +147,9 @@ test.each([null, '', '{"type":', 'null', '[]', '{"type":7}', '{"type":"construct
     });
   },
 );
+
+test('a deletion whose row has left the replica says that it was deleted', () => {
+  expect(describePayload('delete_customer', { id: createId() }).summary).toBe(
+    'Deleted on this phone',
+  );
+});

@@ -37,7 +37,9 @@ export function describeMutation(
   const label = findMutationLabel(mutation.type);
   const { payload, isComplete } = readPayload(mutation.payload);
   const ids = label?.subject ? { ...payload, [label.subject]: payload.id } : payload;
-  const references = listReferences(ids, replica);
+  // A pending deletion has already removed its row from `replica`.
+  const missingText = mutation.type.startsWith('delete_') ? 'Deleted on this phone' : undefined;
+  const references = listReferences(ids, replica, missingText);
   const fields = listFieldDetails(payload, mutation.type.startsWith('update_'), context);
   const lines = listLines(payload, context);
   const totals = calculatePayloadTotals(payload, formatter.currencyScale);

@@ -7,6 +7,7 @@ import {
   METAL_LABELS,
   PAYMENT_METHOD_LABELS,
   ROLE_LABELS,
+  TAX_BASE_LABELS,
 } from '@/domain/labels';
 import { formatLotName, UNIT_BY_LOT_KIND } from '@/domain/lots';
 import type { Replica } from '@/domain/replica';
@@ -28,9 +29,6 @@ export interface DescriptionContext {
 
 /** An undefined value is a field that the payload omits; null is a field that it clears. */
 type Field = [label: string, value: string | null | undefined];
-
-const NOT_ON_RECORD = 'Not on record';
-const TAX_BASE_LABELS = { after_exchange: 'After old gold', before_exchange: 'Before old gold' };
 
 function formatPresent<Value>(
   value: Value | null | undefined,
@@ -56,15 +54,16 @@ export function formatKindQuantity(
   return formatter.formatQuantity(qty, kind === 'item' ? 'pc' : UNIT_BY_LOT_KIND[kind]);
 }
 
-/** Names the rows that `ids` refer to, the most specific first. */
+/** Names the rows that `ids` refer to, the most specific first. An absent row is `missingText`. */
 export function listReferences(
   ids: Partial<Record<ReferenceField, string | null>>,
   replica: Replica,
+  missingText = 'Not on record',
 ): Detail[] {
   const findName = (
     collection: 'customers' | 'vendors' | 'items' | 'members' | 'branches',
     id: string | null | undefined,
-  ): Field[1] => id && (replica[collection].get(id)?.name ?? NOT_ON_RECORD);
+  ): Field[1] => id && (replica[collection].get(id)?.name ?? missingText);
   const findNumber = (
     collection: 'sales' | 'purchaseOrders',
     id: string | null | undefined,
@@ -81,7 +80,7 @@ export function listReferences(
     ['Purchase order', findNumber('purchaseOrders', ids.purchaseOrderId)],
     ['Vendor', findName('vendors', vendorId)],
     ['Piece', findName('items', ids.itemId)],
-    ['Lot', lot ? formatLotName(lot) : ids.lotId && NOT_ON_RECORD],
+    ['Lot', lot ? formatLotName(lot) : ids.lotId && missingText],
     ['Staff member', findName('members', ids.memberId)],
     ['Branch', findName('branches', ids.branchId)],
     ['From', findName('branches', ids.fromBranchId)],

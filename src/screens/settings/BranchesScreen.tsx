@@ -34,10 +34,10 @@ function BranchRow({ branch }: { branch: Branch }): ReactElement {
   const { id, name, code, active } = branch;
   const isCurrent = id === currentBranch.id;
 
-  const [reactivate] = useAsyncAction(() =>
+  const [reactivateBranch] = useAsyncAction(() =>
     workspace.submit('update_branch', { id, active: true }),
   );
-  const [deactivate] = useAsyncAction(async () => {
+  const [deactivateBranch] = useAsyncAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Deactivate ${name}?`,
       message:
@@ -76,9 +76,9 @@ function BranchRow({ branch }: { branch: Branch }): ReactElement {
                   description: 'It must hold no stock',
                   icon: PowerOff,
                   isDestructive: true,
-                  onPress: deactivate,
+                  onPress: deactivateBranch,
                 }
-              : { label: 'Reactivate', icon: Power, onPress: reactivate },
+              : { label: 'Reactivate', icon: Power, onPress: reactivateBranch },
           ]}
           onClose={() => setOpenSheet(null)}
         />

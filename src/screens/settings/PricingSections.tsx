@@ -7,14 +7,9 @@ import { Banner } from '@/components/Banner';
 import { Card, Section } from '@/components/Card';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
-import { listOptions, MAKING_MODE_LABELS } from '@/domain/labels';
+import { listOptions, MAKING_MODE_LABELS, TAX_BASE_LABELS } from '@/domain/labels';
 
 import type { PricingValues } from './businessFields';
-
-const TAX_BASE_OPTIONS = listOptions({
-  after_exchange: 'After old gold',
-  before_exchange: 'Before old gold',
-});
 
 const TAX_BASE_HINTS = {
   after_exchange: 'Tax is on the pieces, less the discount and the old gold.',
@@ -40,7 +35,7 @@ export function PricingSections({ currency }: { currency: string }): ReactElemen
             control={control}
             name="taxBase"
             label="Charge tax"
-            options={TAX_BASE_OPTIONS}
+            options={listOptions(TAX_BASE_LABELS)}
             hint={TAX_BASE_HINTS[taxBase]}
           />
           {currency === 'INR' && (
