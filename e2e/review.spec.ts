@@ -110,3 +110,26 @@ test('the owner settles a case of each kind', async ({ openPhone }) => {
   expect(sales.find((sale) => sale.status === 'void')?.paid).toBe('0.00');
   expect(sales.filter((sale) => sale.needsReview)).toEqual([]);
 });
+
+test('voiding from Review settles the case and leaves the piece on its first invoice', async ({
+  openPhone,
+}) => {
+  const business = await TestBusiness.create();
+  await business.setRates();
+  const item = await business.createItem();
+  const firstSaleId = await business.postInvoice(item);
+  await business.postInvoice(item, {}, 'conflict');
+  const page = await openPhone({ credentials: business.owner, path: '/review' });
+
+  await pressButton(page, 'Void');
+  await page.getByLabel('Reason').fill('Billed twice');
+  await pressButton(page, 'Void invoice');
+
+  await expect(findText(page, 'Nothing to review')).toBeVisible();
+  await expect
+    .poll(() => business.pullRows())
+    .toMatchObject({
+      items: [{ status: 'sold', holderId: firstSaleId }],
+      reviewCases: [{ resolution: 'voided' }],
+    });
+});

@@ -1,5 +1,6 @@
 import { TestBusiness } from '../support/api';
-import { pressButton, setSwitches, test } from '../support/phone';
+import { holdHistoryRequests } from '../support/history';
+import { findText, pressButton, setSwitches, test } from '../support/phone';
 import { captureScreen, signInToDemo } from '../support/screenshots';
 
 test('metal rates', async ({ openPhone }) => {
@@ -25,4 +26,16 @@ test('the first rates', async ({ openPhone }) => {
     path: '/rates',
   });
   await captureScreen(page, 'rates/first-use');
+});
+
+test('older rates', async ({ openPhone }) => {
+  const business = await TestBusiness.create();
+  await business.setRates();
+  const page = await openPhone({ credentials: business.owner, path: '/rates/past' });
+  const failRequests = await holdHistoryRequests(page);
+  await pressButton(page, 'Show older rates');
+  await captureScreen(page, 'rates/older-loading');
+  failRequests();
+  await findText(page, /Couldn't load older rates/).waitFor();
+  await captureScreen(page, 'rates/older-failed');
 });

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { TestBusiness } from '../support/api';
+import { holdHistoryRequests } from '../support/history';
 import { expect, findText, pressButton, scanCode, setSwitches, test } from '../support/phone';
 import { captureScreen, signInToDemo } from '../support/screenshots';
 
@@ -25,6 +28,23 @@ test('sales list', async ({ openPhone }) => {
   await setSwitches(page, { isOffline: true });
   await page.getByRole('searchbox').fill('no such sale');
   await captureScreen(page, 'sales/list-no-match');
+});
+
+test('open orders, from Home', async ({ openPhone }) => {
+  const page = await openPhone({ credentials: await signInToDemo('sales') });
+  await pressButton(page, /Open orders/);
+  await captureScreen(page, 'sales/list-orders');
+});
+
+test('an invoice that is read from the server', async ({ openPhone }) => {
+  const page = await openPhone({ credentials: (await TestBusiness.create()).owner });
+  const failRequests = await holdHistoryRequests(page);
+  await page.goto(`/sales/${randomUUID()}`);
+  await page.getByRole('heading').first().waitFor();
+  await captureScreen(page, 'sales/invoice-loading');
+  failRequests();
+  await findText(page, "Couldn't load this").waitFor();
+  await captureScreen(page, 'sales/invoice-failed');
 });
 
 test('a sale from scan to void', async ({ openPhone }) => {
@@ -80,6 +100,7 @@ test('a sale from scan to void', async ({ openPhone }) => {
   await pressButton(page, 'Record payment');
   await captureScreen(page, 'sales/record-payment');
   await pressButton(page, 'Save payment');
+  await findText(page, 'Payment recorded').waitFor();
   await captureWithoutToast(page, 'invoice-paid');
   await chooseMenuAction(page, /Void invoice/);
   await page.getByLabel('Reason').fill('Returned the same day');
@@ -126,6 +147,7 @@ test('long names, large amounts and problems', async ({ openPhone }) => {
   await pressButton(page, 'Remove Lotus ring');
   await pressButton(page, 'Accept new total');
   await pressButton(page, 'Save order');
+  await findText(page, 'Estimate').waitFor();
   await captureWithoutToast(page, 'order');
   await setSwitches(page, { isOffline: true });
   await pressButton(page, 'Make invoice');
