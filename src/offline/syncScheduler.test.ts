@@ -49,6 +49,16 @@ test.each([0, 1, 2, 3, 4, 5])(
   },
 );
 
+test('a sync that ends after the network went down leaves it offline', async () => {
+  const { scheduler } = createScheduler();
+  const sync = scheduler.requestSync();
+
+  scheduler.markOffline();
+  await sync;
+
+  expect(scheduler.store.getState().isOnline).toBe(false);
+});
+
 test('it syncs every minute', async () => {
   const { scheduler, runSync } = createScheduler();
   await scheduler.requestSync();

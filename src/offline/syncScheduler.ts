@@ -24,6 +24,8 @@ export class SyncScheduler {
   private isRequested = false;
   private isStopped = false;
   private failureCount = 0;
+  /** A sync that was already running when the network went down says nothing about it now. */
+  private hasGoneOffline = false;
 
   constructor(
     private readonly runSync: () => Promise<void>,
@@ -38,6 +40,7 @@ export class SyncScheduler {
   }
 
   markOffline(): void {
+    this.hasGoneOffline = true;
     this.store.setState({ isOnline: false });
   }
 
@@ -49,10 +52,11 @@ export class SyncScheduler {
   private async syncWhileRequested(): Promise<void> {
     while (this.isRequested && !this.isStopped) {
       this.isRequested = false;
+      this.hasGoneOffline = false;
       try {
         await this.runSync();
         this.failureCount = 0;
-        this.store.setState({ isOnline: true, isStorageFull: false });
+        this.store.setState({ isOnline: !this.hasGoneOffline, isStorageFull: false });
       } catch (error) {
         this.handleFailure(error);
       }
@@ -69,7 +73,7 @@ export class SyncScheduler {
   private handleFailure(error: unknown): void {
     this.failureCount += 1;
     if (error instanceof StorageError) {
-      this.store.setState({ isOnline: true, isStorageFull: true });
+      this.store.setState({ isOnline: !this.hasGoneOffline, isStorageFull: true });
     } else if (!(error instanceof ApiError)) {
       console.error('Sync failed with an unexpected error', error);
       this.markOffline();

@@ -192,6 +192,15 @@ describe('a write that needs a connection', () => {
     expect(workspace.engine.store.getState().rejectedEntries).toEqual([]);
   });
 
+  test('says so when the connection drops before the answer', async () => {
+    const { session } = createSession({ 'POST /sync': loseResponse });
+    await signIn(session);
+
+    const write = getWorkspace(session).submitOnline('issue_lot', ISSUE_10_GRAMS);
+
+    await expect(write).rejects.toMatchObject({ code: 'interrupted' });
+  });
+
   test('is refused offline', async () => {
     const { workspace } = await createSessionWithWrites();
     workspace.scheduler.markOffline();
