@@ -80,6 +80,14 @@ export function calculateExchangeValue(
 
 export function calculateSaleTotals(sale: SalePricingInput, scale: number): SaleTotals {
   const lines = sale.lines.map((line) => calculateLineAmounts(line, scale));
+  return sumPricedLines(lines, sale, scale);
+}
+
+export function sumPricedLines(
+  lines: LineAmounts[],
+  sale: Omit<SalePricingInput, 'lines'>,
+  scale: number,
+): SaleTotals {
   const exchangeValue = calculateExchangeValue(sale.exchange, scale);
   const discountedLines = sumDecimals(lines.map((line) => line.lineTotal)).minus(sale.discount);
   const subtotal = discountedLines.minus(exchangeValue);

@@ -1,7 +1,7 @@
 /** What orders and invoices share. */
 import { roundHalfUp } from '@/domain/decimals';
 import { RuleError } from '@/domain/errors';
-import { calculateLineAmounts, calculateSaleTotals } from '@/domain/pricing';
+import { calculateLineAmounts, sumPricedLines } from '@/domain/pricing';
 import { PENDING_VERSION } from '@/domain/replica';
 import { MAX_SALE_LINES } from '@/domain/sales';
 import { filterByChunk } from '@/domain/table';
@@ -39,7 +39,8 @@ export function buildSale(
   }
   if (payload.customerId && !draft.isReplay) draft.requireRow('customers', payload.customerId);
   const scale = draft.business.currencyScale;
-  const { exchangeValue, subtotal, tax, roundOff, total } = calculateSaleTotals(payload, scale);
+  const lines = payload.lines.map((line) => ({ ...line, ...calculateLineAmounts(line, scale) }));
+  const { exchangeValue, subtotal, tax, roundOff, total } = sumPricedLines(lines, payload, scale);
   return {
     ...draft.author,
     ...linkCustomer(draft, payload.customerId),
@@ -52,7 +53,7 @@ export function buildSale(
     orderId: null,
     invoiceId: null,
     seller: copyParty(draft.business),
-    lines: payload.lines.map((line) => ({ ...line, ...calculateLineAmounts(line, scale) })),
+    lines,
     exchange: payload.exchange && { ...payload.exchange, value: exchangeValue },
     discount: roundHalfUp(payload.discount, scale),
     subtotal,
