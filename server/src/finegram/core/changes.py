@@ -11,6 +11,7 @@ from uuid import UUID
 from pydantic_core import to_json
 from sqlalchemy import bindparam, event, select, text
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import set_committed_value
 
 from finegram.core.models import Deletable, SyncedModel, SyncState
 from finegram.core.schemas import SyncedRow
@@ -24,6 +25,7 @@ LOCK_SYNC_STATE = (
 
 # A textual statement, because SQLAlchemy recompiles `on_conflict_do_update` on every execution.
 UPSERT_DOCUMENTS = text("""
+    WITH advanced AS (UPDATE sync_states SET version = :version WHERE business_id = :business_id)
     INSERT INTO sync_documents (business_id, id, collection, version, closed_at, document)
     SELECT :business_id, id, collection, version, closed_at, document
     FROM jsonb_to_recordset(CAST(:records AS jsonb))
@@ -63,9 +65,13 @@ def publish_rows(session: Session, state: SyncState, rows: Iterable[SyncedModel]
         for version, row in enumerate(rows, start=state.version + 1)
     ]
     if records:
-        parameters = {"business_id": state.business_id, "records": to_json(records).decode()}
+        parameters = {
+            "business_id": state.business_id,
+            "version": state.version + len(records),
+            "records": to_json(records).decode(),
+        }
         session.connection().execute(UPSERT_DOCUMENTS, parameters)
-        state.version += len(records)
+        set_committed_value(state, "version", parameters["version"])
 
 
 def build_document_record(row: SyncedModel, version: int) -> dict[str, object]:

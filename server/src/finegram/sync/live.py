@@ -30,8 +30,9 @@ def notify_business(factory: SessionFactory, business_id: UUID, *, is_staff_chan
     """Call after the write has committed: NOTIFY holds a cluster-wide lock through its commit."""
     payload = f"{business_id} {'staff' if is_staff_changed else 'rows'}"
     try:
-        with factory.begin() as session:
-            session.connection().execute(SEND_NOTIFICATION, {"payload": payload})
+        with factory() as session:
+            connection = session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+            connection.execute(SEND_NOTIFICATION, {"payload": payload})
     except TRANSIENT_ERRORS:
         logger.warning("NOTIFY for business %s failed; its clients poll instead", business_id)
 

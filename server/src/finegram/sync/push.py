@@ -85,8 +85,6 @@ def open_rejection_case(
         context, Discrepancy("write_rejected", message, mutation_json=received.serialize_body())
     )
     publish_changes(context.session, state)
-    # The next refusal expires the session, which would drop an unflushed `state.version`.
-    context.session.flush()
 
 
 def apply_mutation(context: WriteContext, state: SyncState, received: ReceivedMutation) -> Outcome:
