@@ -1,5 +1,5 @@
-const iosPreset = require('jest-expo/ios/jest-preset');
 const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
 
 const ESM_PACKAGES = 'lucide-react-native|uuid|@shopify/flash-list|@hookform';
 

@@ -4,6 +4,7 @@ import { test as baseTest, type BrowserContext, expect, type Page } from '@playw
 import { serializeValue } from '@/offline/storedValues';
 
 import type { Switches } from '../../dev/preview/switches';
+
 import { API_URL, PREVIEW_URL } from './addresses';
 import type { Credentials } from './api';
 

@@ -1,4 +1,5 @@
 import vectors from '../../test-vectors/lot-ids.json';
+
 import { deriveLotId, type LotIdentity } from './lots';
 
 test.each(vectors)("the id of $description equals the server's", ({ expectedId, ...identity }) => {

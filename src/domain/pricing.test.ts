@@ -1,6 +1,7 @@
 import { createTestItem } from '@/testing/builders';
 
 import vectors from '../../test-vectors/pricing-vectors.json';
+
 import { captureRuleError, RuleError } from './errors';
 import { buildSaleLineInput, calculateSaleTotals, type SalePricingInput } from './pricing';
 

@@ -1,4 +1,5 @@
 import vectors from '../../test-vectors/item-transitions.json';
+
 import { isTransitionAllowed, type ItemAction, type ItemState, TRANSITIONS } from './transitions';
 
 function listAllowedStates(action: string, actingDocumentId: string) {

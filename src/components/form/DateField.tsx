@@ -19,6 +19,7 @@ import { Sheet } from '../Sheet';
 import { HStack, VStack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
 import { FieldFrame, FieldLayout, type FieldProps } from './Field';
 
 const WEEK_LENGTH = 7;

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
 import { FieldFrame, FieldLayout, type FieldProps } from './Field';
 
 interface SegmentedControlProps<Value> {

@@ -15,6 +15,7 @@ import { Sheet } from '../Sheet';
 import { VStack } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
 import { FieldFrame, FieldLayout, type FieldProps } from './Field';
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {

@@ -5,6 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text } from '../Text';
 import { TextInput } from '../TextInput';
+
 import { FieldFrame, FieldLayout, type FieldProps } from './Field';
 
 const INPUT_PROPS_BY_KIND = {

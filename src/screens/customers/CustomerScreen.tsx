@@ -11,10 +11,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useHistory } from '@/hooks/useHistory';
 import { useRow, useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-
-import { ContactDetailScreen, sortNewestFirst } from '../contacts/ContactDetailScreen';
-import { CUSTOMER_KIND } from '../contacts/contactKinds';
-import { SaleRow } from '../shared/SaleRow';
+import { ContactDetailScreen, sortNewestFirst } from '@/screens/contacts/ContactDetailScreen';
+import { CUSTOMER_KIND } from '@/screens/contacts/contactKinds';
+import { SaleRow } from '@/screens/shared/SaleRow';
 
 export function CustomerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

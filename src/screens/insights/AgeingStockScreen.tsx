@@ -16,8 +16,8 @@ import {
 import { calculateNetWeight } from '@/domain/pricing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
-
 import { ItemRow } from '@/screens/shared/ItemRow';
+
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';
 

@@ -11,10 +11,10 @@ import { calculateNetWeight } from '@/domain/pricing';
 import { getBranchName } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
-
 import { LotRow } from '@/screens/lots/LotRow';
 import { compareLots } from '@/screens/lots/lotSummary';
 import { ItemRow } from '@/screens/shared/ItemRow';
+
 import { describeHolding, NoStockState } from './HoldingRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';

@@ -16,9 +16,9 @@ import { sortBranches } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReplica, useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-
 import { listBranchOptions } from '@/screens/shared/BranchField';
 import { PAYMENT_METHOD_ICONS } from '@/screens/shared/Payments';
+
 import { FigureTiles } from './FigureTiles';
 import { SalesCard } from './SalesCard';
 import { TopCategories } from './TopCategories';

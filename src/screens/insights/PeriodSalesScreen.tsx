@@ -14,8 +14,8 @@ import type { Sale } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-
 import { SaleRow } from '@/screens/shared/SaleRow';
+
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope } from './useInsightsScope';
 

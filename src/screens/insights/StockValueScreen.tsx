@@ -15,9 +15,9 @@ import { getBranchName } from '@/domain/replica';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useTodayRates } from '@/hooks/useToday';
-
 import { LotRow } from '@/screens/lots/LotRow';
 import { compareLots } from '@/screens/lots/lotSummary';
+
 import { HoldingRow, NoStockState } from './HoldingRow';
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope, useStockOnHand } from './useInsightsScope';

@@ -10,9 +10,9 @@ import { calculateTakings, sumPayments } from '@/domain/insightsMoney';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-
 import { PAYMENT_METHOD_OPTIONS, PaymentRow } from '@/screens/shared/Payments';
 import { getBuyerName } from '@/screens/shared/SaleRow';
+
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope } from './useInsightsScope';
 

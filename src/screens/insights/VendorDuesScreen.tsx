@@ -8,8 +8,8 @@ import { summarizeVendorDues } from '@/domain/insightsMoney';
 import { calculateAmountOwed } from '@/domain/purchasing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
-
 import { formatPurchaseOrderNumber, PurchaseOrderRow } from '@/screens/shared/PurchaseOrderRow';
+
 import { SummaryCard } from './SummaryCard';
 import { useInsightsScope } from './useInsightsScope';
 

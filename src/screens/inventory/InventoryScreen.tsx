@@ -1,12 +1,12 @@
 import Big from 'big.js';
 import { router } from 'expo-router';
-import Layers from 'lucide-react-native/icons/layers';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Gem from 'lucide-react-native/icons/gem';
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 
 import { ActionMenu } from '@/components/ActionMenu';
@@ -29,8 +29,8 @@ import {
   matchesFilters,
   NO_FILTERS,
 } from './inventoryFilters';
-import { InventoryTotals } from './InventoryTotals';
 import { InventoryToolbar } from './InventoryToolbar';
+import { InventoryTotals } from './InventoryTotals';
 import { useInventoryCriteria } from './useInventoryCriteria';
 import { useInventoryRows } from './useInventoryRows';
 

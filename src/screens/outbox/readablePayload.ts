@@ -4,8 +4,8 @@
  */
 import { z } from 'zod';
 
-import { ALLOY_SHAPE } from '../shared/AlloyFields';
-import { PAYMENT_METHOD_SCHEMA } from '../shared/Payments';
+import { ALLOY_SHAPE } from '@/screens/shared/AlloyFields';
+import { PAYMENT_METHOD_SCHEMA } from '@/screens/shared/Payments';
 
 const TEXT = z.string();
 const DECIMAL = z.string().regex(/^-?\d{1,15}(\.\d{1,8})?$/);

@@ -6,8 +6,8 @@ import { Screen } from '@/components/Screen';
 import { navigateBack } from '@/components/ScreenHeader';
 import { pickChangedFields } from '@/domain/changedFields';
 import { useWorkspace } from '@/hooks/useWorkspace';
-
 import { formatPurchaseOrderNumber } from '@/screens/shared/PurchaseOrderRow';
+
 import { ORDER_SCHEMA, OrderForm } from './OrderForm';
 import { convertToLineInput } from './purchaseLines';
 import { type OrderProps, withOrder } from './withOrder';

@@ -14,11 +14,11 @@ import type { RawLot } from '@/domain/types';
 import { type AppForm, useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
-
 import { listCategories } from '@/screens/items/itemFacets';
 import { filterLots } from '@/screens/lots/lotSummary';
 import { AlloyFields } from '@/screens/shared/AlloyFields';
 import { LotChips } from '@/screens/shared/LotChips';
+
 import { createLineDefaults, createLineSchema, hasAlloy, type LineFormValues } from './lineForm';
 import { type LineInput, type LineKind, UNIT_BY_LINE_KIND } from './purchaseLines';
 

@@ -12,9 +12,9 @@ import { calculateAmountOwed, isPurchaseOrderReceivable } from '@/domain/purchas
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { usePermission } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { RecordPaymentSheet } from '@/screens/shared/Payments';
 import { confirmAction, showToast } from '@/stores/feedback';
 
-import { RecordPaymentSheet } from '@/screens/shared/Payments';
 import type { OrderProps } from './withOrder';
 
 const FINAL_ACTIONS = {

@@ -17,13 +17,13 @@ import { createOptionalText, MAX_LENGTH } from '@/domain/fieldSchemas';
 import { calculatePurchaseValue } from '@/domain/purchasing';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
-import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { useActiveBranches, useRow } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
+import { BRANCH_ID_SCHEMA, BranchField } from '@/screens/shared/BranchField';
+import { RemoveButton } from '@/screens/shared/RemoveButton';
+import { VendorPickerSheet } from '@/screens/shared/VendorPickerSheet';
 import { confirmAction } from '@/stores/feedback';
 
-import { BRANCH_ID_SCHEMA, BranchField } from '@/screens/shared/BranchField';
-import { VendorPickerSheet } from '@/screens/shared/VendorPickerSheet';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { formatLineName, type LineInput } from './purchaseLines';

@@ -22,11 +22,11 @@ import {
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePermission, useRow } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-
 import {
   formatPurchaseOrderNumber,
   PurchaseOrderStatusBadge,
 } from '@/screens/shared/PurchaseOrderRow';
+
 import { DraftButtons, OrderMenu, ReceiveAndPayButtons, VendorPaymentSheet } from './OrderActions';
 import { DetailsSection, LinesSection, PaymentsSection, ReceiptsSection } from './OrderSections';
 import { useReceiptDraft } from './useReceiptDraft';

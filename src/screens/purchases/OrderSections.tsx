@@ -18,8 +18,8 @@ import { getBranchName } from '@/domain/replica';
 import type { PurchaseLine, Schemas } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
-
 import { PaymentRow } from '@/screens/shared/Payments';
+
 import { LineRow } from './LineRow';
 import { formatLineQuantity } from './purchaseLines';
 import type { OrderProps } from './withOrder';

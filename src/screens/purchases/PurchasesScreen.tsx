@@ -17,8 +17,8 @@ import { useHasHistory } from '@/hooks/useHasHistory';
 import { useHistory } from '@/hooks/useHistory';
 import { useTable } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
-
 import { PurchaseOrderRow } from '@/screens/shared/PurchaseOrderRow';
+
 import { getOrderFilter, ORDER_FILTERS, searchOrders } from './orderSearch';
 
 function openNewOrder(): void {

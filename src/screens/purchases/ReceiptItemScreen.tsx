@@ -12,7 +12,6 @@ import type { Formatter } from '@/domain/formatter';
 import type { Item, PurchaseLine } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
-
 import { ItemFields } from '@/screens/items/ItemFields';
 import {
   buildNewItem,
@@ -21,6 +20,7 @@ import {
 } from '@/screens/items/itemForm';
 import { ItemPriceSummary } from '@/screens/items/ItemPriceSummary';
 import { useItemForm } from '@/screens/items/useItemForm';
+
 import { buildItemPreview, calculateEntryLimit, requireUniqueCodes } from './receipt';
 import { useReceiptDraft } from './useReceiptDraft';
 import { type OrderProps, withOrder } from './withOrder';

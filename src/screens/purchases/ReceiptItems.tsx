@@ -11,10 +11,10 @@ import { calculateOutstandingQty, isPurchaseOrderReceivable } from '@/domain/pur
 import type { PurchaseLine } from '@/domain/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
+import { ItemRow } from '@/screens/shared/ItemRow';
 import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { confirmAction } from '@/stores/feedback';
 
-import { ItemRow } from '@/screens/shared/ItemRow';
 import { LineRow } from './LineRow';
 import { buildItemPreview, calculateEntryLimit, type ReceiptEntry } from './receipt';
 import { useReceiptDraft } from './useReceiptDraft';

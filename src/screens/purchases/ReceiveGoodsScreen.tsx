@@ -20,9 +20,9 @@ import { type AppForm, useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { formatPurchaseOrderNumber } from '@/screens/shared/PurchaseOrderRow';
 import { showError, showToast } from '@/stores/feedback';
 
-import { formatPurchaseOrderNumber } from '@/screens/shared/PurchaseOrderRow';
 import { LineRow } from './LineRow';
 import { formatLineQuantity, UNIT_BY_LINE_KIND } from './purchaseLines';
 import {

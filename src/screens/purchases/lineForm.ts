@@ -12,8 +12,8 @@ import type { Formatter } from '@/domain/formatter';
 import { createId } from '@/domain/ids';
 import { getQuantityLimits } from '@/domain/lots';
 import type { Metal } from '@/domain/types';
-
 import { ALLOY_SHAPE, DEFAULT_PURITIES } from '@/screens/shared/AlloyFields';
+
 import { type LineInput, type LineKind, UNIT_BY_LINE_KIND } from './purchaseLines';
 
 export interface LineFormValues {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { PurchaseOrder } from '@/domain/types';
 import { deriveLotId } from '@/domain/lots';
+import type { PurchaseOrder } from '@/domain/types';
 import {
   BRANCH_ID,
   createTestBusiness,

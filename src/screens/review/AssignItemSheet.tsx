@@ -10,11 +10,10 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { ItemRow } from '@/screens/shared/ItemRow';
+import { ItemSearchResults } from '@/screens/shared/ItemSearchResults';
+import { ScanBar } from '@/screens/shared/ScanBar';
 import { confirmAction, showToast } from '@/stores/feedback';
-
-import { ItemRow } from '../shared/ItemRow';
-import { ItemSearchResults } from '../shared/ItemSearchResults';
-import { ScanBar } from '../shared/ScanBar';
 
 function isItemAssignable(item: Item): boolean {
   return isTransitionAllowed('sell_after_review', item);

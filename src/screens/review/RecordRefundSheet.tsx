@@ -11,9 +11,8 @@ import { createId } from '@/domain/ids';
 import type { Sale } from '@/domain/types';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { PAYMENT_METHOD_OPTIONS, PAYMENT_METHOD_SCHEMA } from '@/screens/shared/Payments';
 import { showToast } from '@/stores/feedback';
-
-import { PAYMENT_METHOD_OPTIONS, PAYMENT_METHOD_SCHEMA } from '../shared/Payments';
 
 interface RecordRefundSheetProps {
   caseId: string;

@@ -16,10 +16,10 @@ import type { ReviewCase } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRow } from '@/hooks/useReplica';
 import { useIsOnline } from '@/hooks/useWorkspace';
+import { parseMutationJson } from '@/screens/outbox/readablePayload';
+import { useMutationDescription } from '@/screens/outbox/useMutationDescription';
+import { getBuyerName, SaleRow, SaleStatusBadge } from '@/screens/shared/SaleRow';
 
-import { parseMutationJson } from '../outbox/readablePayload';
-import { useMutationDescription } from '../outbox/useMutationDescription';
-import { getBuyerName, SaleRow, SaleStatusBadge } from '../shared/SaleRow';
 import {
   type Decision,
   DECISION_LABELS,

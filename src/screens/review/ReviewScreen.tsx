@@ -10,9 +10,9 @@ import type { ReviewCase } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRow, useTable } from '@/hooks/useReplica';
 import { WORKING_SET_DAYS } from '@/offline/pruning';
+import { MutationSheet } from '@/screens/outbox/MutationSheet';
+import { parseMutationJson } from '@/screens/outbox/readablePayload';
 
-import { MutationSheet } from '../outbox/MutationSheet';
-import { parseMutationJson } from '../outbox/readablePayload';
 import { DecisionButtons, ReviewCaseRow } from './ReviewCaseRow';
 import { type Decision, formatAuthorship } from './reviewKinds';
 import { useReviewDecisions } from './useReviewDecisions';

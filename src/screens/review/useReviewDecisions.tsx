@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import type { ReviewCase, Sale } from '@/domain/types';
 import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { VoidInvoiceSheet } from '@/screens/sales/VoidInvoiceSheet';
+import { CustomerPickerSheet } from '@/screens/shared/CustomerPickerSheet';
 import { confirmAction, showError, showToast } from '@/stores/feedback';
 
-import { VoidInvoiceSheet } from '../sales/VoidInvoiceSheet';
-import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
 import { AssignItemSheet } from './AssignItemSheet';
 import { RecordRefundSheet } from './RecordRefundSheet';
 import { type Acceptance, type Decision, DECISION_LABELS, isAcceptance } from './reviewKinds';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { CUSTOMER_KIND } from '../contacts/contactKinds';
-import { type ContactPickerProps, ContactPickerSheet } from '../contacts/ContactPickerSheet';
+import { CUSTOMER_KIND } from '@/screens/contacts/contactKinds';
+import { type ContactPickerProps, ContactPickerSheet } from '@/screens/contacts/ContactPickerSheet';
 
 /** Closes itself on a choice. Without `onSelectWalkIn`, it offers no walk-in. */
 export function CustomerPickerSheet(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { VENDOR_KIND } from '../contacts/contactKinds';
-import { type ContactPickerProps, ContactPickerSheet } from '../contacts/ContactPickerSheet';
+import { VENDOR_KIND } from '@/screens/contacts/contactKinds';
+import { type ContactPickerProps, ContactPickerSheet } from '@/screens/contacts/ContactPickerSheet';
 
 /** Closes itself on a choice. */
 export function VendorPickerSheet(props: ContactPickerProps): ReactElement {

@@ -10,13 +10,13 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { showToast } from '@/stores/feedback';
-
 import {
   BRANCH_ID_SCHEMA,
   BranchField,
   useDefaultDestinationId,
 } from '@/screens/shared/BranchField';
+import { showToast } from '@/stores/feedback';
+
 import { ItemTotals } from './ItemTotals';
 
 const DISPATCH_SCHEMA = z.object({

@@ -14,10 +14,10 @@ import { ITEM_STATUS_LABELS } from '@/domain/labels';
 import { getBranchName } from '@/domain/replica';
 import type { Item } from '@/domain/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { useActiveBranches, useCurrentBranch, useTable } from '@/hooks/useReplica';
 import { CompactItemRow } from '@/screens/shared/CompactItemRow';
 import { ItemSearchResults } from '@/screens/shared/ItemSearchResults';
+import { RemoveButton } from '@/screens/shared/RemoveButton';
 import { ScanBar } from '@/screens/shared/ScanBar';
 import { type ScanFeedback, ScanFeedbackBanner } from '@/screens/shared/ScanFeedbackBanner';
 

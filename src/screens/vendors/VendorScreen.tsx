@@ -8,10 +8,9 @@ import { isPurchaseOrderOpen } from '@/domain/purchasing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHistory } from '@/hooks/useHistory';
 import { useRow, useTable } from '@/hooks/useReplica';
-
-import { ContactDetailScreen, sortNewestFirst } from '../contacts/ContactDetailScreen';
-import { VENDOR_KIND } from '../contacts/contactKinds';
-import { PurchaseOrderRow } from '../shared/PurchaseOrderRow';
+import { ContactDetailScreen, sortNewestFirst } from '@/screens/contacts/ContactDetailScreen';
+import { VENDOR_KIND } from '@/screens/contacts/contactKinds';
+import { PurchaseOrderRow } from '@/screens/shared/PurchaseOrderRow';
 
 export function VendorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, ScannerViewProps } from '../deviceServices';
+
 import { createPermission } from './permissions';
 
 const BARCODE_TYPES: BarcodeType[] = [

@@ -7,6 +7,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 
 import type { DeviceLocale, DeviceServices, KeyValueStorage } from '../deviceServices';
+
 import { camera } from './camera';
 import { location } from './location';
 import { photoFiles } from './photoFiles';

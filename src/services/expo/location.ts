@@ -3,6 +3,7 @@ import * as ExpoLocation from 'expo-location';
 import type { Coordinates } from '@/domain/types';
 
 import type { Location } from '../deviceServices';
+
 import { createPermission } from './permissions';
 
 const MAX_FIX_AGE_MS = 5 * 60_000;

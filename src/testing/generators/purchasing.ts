@@ -6,6 +6,7 @@ import {
 import type { PurchaseOrder } from '@/domain/types';
 
 import type { Random } from '../random';
+
 import { generatePayment } from './sales';
 import { generateNewItem, LOT_CONTENTS, pickBranchId } from './stock';
 import type { GeneratorContext, Generators } from './types';

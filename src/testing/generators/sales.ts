@@ -8,6 +8,7 @@ import { calculateBalanceDue, isStandingInvoice } from '@/domain/sales';
 import type { Item, ReviewCase } from '@/domain/types';
 
 import type { Random } from '../random';
+
 import { pickItem } from './stock';
 import type { GeneratorContext, Generators } from './types';
 

@@ -4,6 +4,7 @@ import type { Replica } from '@/domain/replica';
 import type { ItemStatus } from '@/domain/types';
 
 import type { Random } from '../random';
+
 import type { GeneratorContext, Generators } from './types';
 
 export function pickBranchId(random: Random, replica: Replica, excludedId?: string) {
