@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import type { MutationType, PayloadByType, Role, Schemas } from '@/domain/types';
+import { RING } from '@/testing/builders';
 
 import { API_URL } from './addresses';
 
@@ -92,15 +93,7 @@ export class TestBusiness {
     const item: Schemas['CreateItem'] = {
       id: randomUUID(),
       branchId: this.branchId,
-      sku: 'RG-00412',
-      name: 'Lotus ring',
-      category: 'Rings',
-      metal: 'gold',
-      purity: 916,
-      grossWt: '10.000',
-      stoneWt: '0.500',
-      makingMode: 'per_gram',
-      makingValue: '500',
+      ...RING,
       stones: [],
       photoIds: [],
       ...overrides,
@@ -121,30 +114,7 @@ export class TestBusiness {
     overrides: Partial<Schemas['PostInvoice']> = {},
     expectedStatus = 'ok',
   ) {
-    const {
-      id: itemId,
-      sku,
-      name,
-      category,
-      metal,
-      purity,
-      grossWt,
-      stoneWt,
-      makingMode,
-      makingValue,
-    } = item;
-    const line = {
-      itemId,
-      sku,
-      name,
-      category,
-      metal,
-      purity,
-      grossWt,
-      stoneWt,
-      makingMode,
-      makingValue,
-    };
+    const description = Object.fromEntries(Object.keys(RING).map((name) => [name, item[name]]));
     const id = randomUUID();
     await this.pushMutation(
       'post_invoice',
@@ -152,7 +122,7 @@ export class TestBusiness {
         id,
         branchId: this.branchId,
         customerId: overrides.customerId ?? (await this.createCustomer()),
-        lines: [{ ...line, rate: '6000', stoneValue: '0' }],
+        lines: [{ ...description, itemId: item.id, rate: '6000', stoneValue: '0' }],
         exchange: null,
         discount: '0',
         taxRatePct: '3',

@@ -103,7 +103,7 @@ export const createTestMovement = defineBuilder<ItemMovement>(() => ({
   lng: null,
 }));
 
-const RING = {
+export const RING = {
   sku: 'RG-00412',
   name: 'Lotus ring',
   category: 'Rings',
