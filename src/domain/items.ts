@@ -1,9 +1,10 @@
 /** Finding items by code, and the rules about one item. */
+import { RuleError } from './errors';
 import { getShortReference } from './ids';
 import { getBranchName } from './replica';
 import { deriveByChunk, type Table } from './table';
 import { isTransitionAllowed } from './transitions';
-import type { Branch, Item, ItemStatus } from './types';
+import type { Branch, Item, ItemStatus, Schemas } from './types';
 
 /** A 12-digit UPC-A equals its 13-digit EAN form, which iOS scanners report. */
 export function normalizeBarcode(barcode: string): string {
@@ -40,6 +41,22 @@ export const findItemBySku = createItemFinder(
 /** A scanned or typed code matches a barcode first, then a SKU. */
 export function findItemByCode(items: Table<Item>, code: string): Item | undefined {
   return findItemByBarcode(items, code) ?? findItemBySku(items, code);
+}
+
+/** Refuses a SKU or barcode that another of `items` has. */
+export function requireUniqueCodes(
+  item: Pick<Schemas['NewItem'], 'id' | 'sku' | 'barcode'>,
+  items: Table<Item>,
+): void {
+  const skuOwner = findItemBySku(items, item.sku);
+  if (skuOwner && skuOwner.id !== item.id) {
+    throw new RuleError('duplicate_sku', `SKU ${item.sku} already belongs to ${skuOwner.name}.`);
+  }
+  const barcodeOwner = item.barcode && findItemByBarcode(items, item.barcode);
+  if (barcodeOwner && barcodeOwner.id !== item.id) {
+    const message = `Barcode ${item.barcode ?? ''} already belongs to ${barcodeOwner.name}.`;
+    throw new RuleError('duplicate_barcode', message);
+  }
 }
 
 /** "Lotus ring (RG-00412) was sold on invoice BR1-000123." */

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { calculateCountResult } from '@/domain/counts';
 import { RuleError } from '@/domain/errors';
-import { findItemByBarcode, findItemBySku, isItemDeletable, isItemEditable } from '@/domain/items';
+import { isItemDeletable, isItemEditable, requireUniqueCodes } from '@/domain/items';
 import { PENDING_VERSION } from '@/domain/replica';
 import type { ItemAction } from '@/domain/transitions';
 import type { Item, PurchaseOrder, Schemas } from '@/domain/types';
@@ -14,15 +14,7 @@ function requireValidItem(draft: Draft, item: Item): void {
   if (Big(item.stoneWt).gt(item.grossWt)) {
     throw new RuleError('invalid_weight', "Stone weight can't be more than gross weight.");
   }
-  const skuOwner = findItemBySku(draft.replica.items, item.sku);
-  if (skuOwner && skuOwner.id !== item.id) {
-    throw new RuleError('duplicate_sku', `SKU ${item.sku} already belongs to ${skuOwner.name}.`);
-  }
-  const barcodeOwner = item.barcode && findItemByBarcode(draft.replica.items, item.barcode);
-  if (barcodeOwner && barcodeOwner.id !== item.id) {
-    const message = `Barcode ${item.barcode ?? ''} already belongs to ${barcodeOwner.name}.`;
-    throw new RuleError('duplicate_barcode', message);
-  }
+  requireUniqueCodes(item, draft.replica.items);
 }
 
 export function addItem(draft: Draft, details: Schemas['CreateItem'], order?: PurchaseOrder): void {

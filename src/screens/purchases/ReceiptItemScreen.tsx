@@ -9,6 +9,7 @@ import { MissingRowScreen } from '@/components/History';
 import { navigateBack } from '@/components/ScreenHeader';
 import { RuleError } from '@/domain/errors';
 import type { Formatter } from '@/domain/formatter';
+import { requireUniqueCodes } from '@/domain/items';
 import type { Item, PurchaseLine } from '@/domain/types';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTable } from '@/hooks/useReplica';
@@ -21,7 +22,7 @@ import {
 import { ItemPriceSummary } from '@/screens/items/ItemPriceSummary';
 import { useItemForm } from '@/screens/items/useItemForm';
 
-import { buildItemPreview, calculateEntryLimit, requireUniqueCodes } from './receipt';
+import { buildItemPreview, calculateEntryLimit } from './receipt';
 import { useReceiptDraft } from './useReceiptDraft';
 import { type OrderProps, withOrder } from './withOrder';
 
@@ -77,6 +78,7 @@ function ReceiptItemForm({ order, line, itemId, onNext }: ReceiptItemFormProps):
       const otherItems = entries
         .filter((entry) => entry.item.id !== item.id)
         .map((entry) => buildItemPreview(entry, order));
+      // Checked now, so that a duplicate cannot fail the whole receipt later.
       requireUniqueCodes(item, items.applyChanges(otherItems));
       await saveEntries([{ lineId: line.id, item }]);
     },

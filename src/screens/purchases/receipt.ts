@@ -5,11 +5,9 @@ import { z } from 'zod';
 import { RuleError } from '@/domain/errors';
 import { createZeroableDecimal } from '@/domain/fieldSchemas';
 import type { Formatter } from '@/domain/formatter';
-import { findItemByBarcode, findItemBySku } from '@/domain/items';
 import { getQuantityLimits } from '@/domain/lots';
 import { calculateOutstandingQty, calculatePurchaseValue } from '@/domain/purchasing';
 import { PENDING_VERSION } from '@/domain/replica';
-import type { Table } from '@/domain/table';
 import type { Item, PurchaseLine, PurchaseOrder, Schemas } from '@/domain/types';
 
 import { formatLineQuantity, UNIT_BY_LINE_KIND } from './purchaseLines';
@@ -102,20 +100,4 @@ export function buildItemPreview({ item }: ReceiptEntry, order: PurchaseOrder): 
     closedAt: null,
     movements: [],
   };
-}
-
-/** Refuses a duplicate code when its item is entered, so it cannot fail the whole receipt later. */
-export function requireUniqueCodes(
-  { sku, barcode }: Schemas['NewItem'],
-  others: Table<Item>,
-): void {
-  const skuOwner = findItemBySku(others, sku);
-  if (skuOwner) {
-    throw new RuleError('duplicate_sku', `SKU ${sku} already belongs to ${skuOwner.name}.`);
-  }
-  const barcodeOwner = barcode && findItemByBarcode(others, barcode);
-  if (barcodeOwner) {
-    const message = `Barcode ${barcode} already belongs to ${barcodeOwner.name}.`;
-    throw new RuleError('duplicate_barcode', message);
-  }
 }
